@@ -1,0 +1,1 @@
+"""Balances, passes, plans and the billing rules."""

@@ -1,0 +1,1 @@
+"""Products, checkout, the payment webhook and receipts."""

@@ -1,0 +1,1 @@
+"""Checks and reading aids for translated text."""

@@ -1,0 +1,1 @@
+"""Conversation turns: from a recording or a text to a spoken translation."""
