@@ -1,0 +1,77 @@
+"""Human speech from the moonshine-voice wheel, and the encodings that recorders produce."""
+
+from functools import cache
+from importlib.metadata import distribution
+from io import BytesIO
+
+import av
+import numpy as np
+
+from tablemate.audio.decoding import decode_recording
+from tablemate.audio.waveform import RECORDING_SAMPLE_RATE, Waveform
+
+SHORT_SPEECH = "clone-test.wav"  # 4 s
+BECKETT_SPEECH = "beckett.wav"  # 10 s: "Ever tried? Ever failed? No matter. Try again. ..."
+DIALOGUE_SPEECH = "endgame_nagg_nell.wav"  # 28 s, two speakers
+DICKENS_SPEECH = "two_cities.wav"  # 44 s: "It was the best of times, ..."
+
+
+@cache
+def load_speech(file_name=SHORT_SPEECH):
+    path = distribution("moonshine-voice").locate_file(f"moonshine_voice/assets/{file_name}")
+    return decode_recording(path.read_bytes())
+
+
+def create_silence(seconds):
+    return _to_waveform(np.zeros(round(seconds * RECORDING_SAMPLE_RATE)))
+
+
+def create_noise(seconds, peak=0.3):
+    """Return seeded pink noise."""
+    sample_count = round(seconds * RECORDING_SAMPLE_RATE)
+    spectrum = np.fft.rfft(np.random.default_rng(0).standard_normal(sample_count))
+    samples = np.fft.irfft(spectrum / np.sqrt(np.arange(1, len(spectrum) + 1)), sample_count)
+    return scale_to_peak(_to_waveform(samples), peak)
+
+
+def scale_to_peak(waveform, peak):
+    return _to_waveform(waveform.samples * (peak / np.abs(waveform.samples).max()))
+
+
+def slice_waveform(waveform, start_seconds, end_seconds):
+    start, end = (round(seconds * waveform.sample_rate) for seconds in (start_seconds, end_seconds))
+    return Waveform(waveform.samples[start:end], waveform.sample_rate)
+
+
+def join_waveforms(*waveforms):
+    return _to_waveform(np.concatenate([waveform.samples for waveform in waveforms]))
+
+
+def encode_aac(waveform, sample_rate=22_050, layout="mono"):
+    """Encode as the app does on a phone: AAC in MP4 at 64 kbit/s."""
+    return _encode(waveform, "mp4", "aac", sample_rate, layout)
+
+
+def encode_webm(waveform, sample_rate=48_000, layout="mono"):
+    """Encode as Chromium does: Opus in WebM, with no duration in the header."""
+    return _encode(waveform, "webm", "libopus", sample_rate, layout, {"live": "1"})
+
+
+def encode_wav(waveform, sample_rate=RECORDING_SAMPLE_RATE, layout="mono", codec="pcm_s16le"):
+    return _encode(waveform, "wav", codec, sample_rate, layout)
+
+
+def _encode(waveform, container_format, codec, sample_rate, layout, container_options=None):
+    frame = av.AudioFrame.from_ndarray(waveform.samples[np.newaxis], "flt", "mono")
+    frame.sample_rate = waveform.sample_rate
+    frame.pts = 0
+    output = BytesIO()
+    with av.open(output, "w", container_format, container_options=container_options) as container:
+        stream = container.add_stream(codec, sample_rate, layout=layout, bit_rate=64_000)
+        container.mux(stream.encode(frame))
+        container.mux(stream.encode(None))
+    return output.getvalue()
+
+
+def _to_waveform(samples):
+    return Waveform(samples.astype(np.float32), RECORDING_SAMPLE_RATE)
