@@ -22,7 +22,7 @@ class Settings(DatabaseSettings):
 
     secret_key: str = Field(repr=False)
     port: int = Field(default=8000, ge=0, le=65535)
-    redis_url: str | None = Field(default=None, repr=False)
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
     trusted_proxy_count: int = Field(default=0, ge=0)
     ratelimit_enabled: bool = True
 

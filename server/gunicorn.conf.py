@@ -1,0 +1,35 @@
+"""gunicorn's settings. WEB_CONCURRENCY sets the number of worker processes (default 1)."""
+
+from gunicorn.arbiter import Arbiter
+
+from tablemate.config import Settings, read_settings
+from tablemate.turns.speech_tokens import MAX_REQUEST_LINE_BYTES
+
+# For requests that use no engine, such as /health and /v1/entitlement.
+SPARE_THREAD_COUNT = 32
+WORK_QUEUE_COUNT = 2
+
+settings = read_settings(Settings)
+engine_request_capacity = settings.engine_thread_count + settings.engine_queue_size
+
+wsgi_app = "wsgi:app"
+bind = f"0.0.0.0:{settings.port}"
+worker_class = "gthread"
+# Each socket and each request in a work queue occupies a thread. Threads start on demand.
+threads = (
+    settings.max_socket_count + WORK_QUEUE_COUNT * engine_request_capacity + SPARE_THREAD_COUNT
+)
+worker_connections = threads + 1000
+limit_request_line = MAX_REQUEST_LINE_BYTES
+graceful_timeout = int(settings.turn_timeout_seconds) + 5
+# Longer than a proxy's idle timeout, so that it never reuses a connection that is closing.
+keepalive = 75
+# TRUSTED_PROXY_COUNT alone decides whether X-Forwarded-Proto is believed.
+secure_scheme_headers: dict[str, str] = {}
+# Forked workers would share one Socket.IO host ID and drop each other's events.
+preload_app = False
+
+
+def on_starting(arbiter: Arbiter) -> None:
+    if arbiter.cfg.workers > 1 and not settings.redis_url:
+        raise SystemExit("Set REDIS_URL: several workers share events and rate limits through it.")
