@@ -7,4 +7,6 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  // Jest runs CommonJS modules, where `import()` is unavailable.
+  env: {test: {plugins: ['dynamic-import-node']}},
 };
