@@ -2,20 +2,34 @@
 
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from tablemate.camel_model import CamelModel
 
+MIN_PITCH_HZ = 50
+MAX_PITCH_HZ = 500
+MAX_PITCH_SPREAD_SEMITONES = 24
+MIN_SYLLABLES_PER_SECOND = 0.5
+MAX_SYLLABLES_PER_SECOND = 12
 TIMBRE_COEFFICIENT_COUNT = 12
 
 
 class VoiceFeatures(CamelModel):
     """Pitch, rate and timbre of one speaker. The server never stores them."""
 
-    pitch_hz: float = Field(ge=50, le=500, description="Median fundamental frequency.")
-    pitch_spread_semitones: float = Field(ge=0, le=24, description="Spread of the pitch.")
+    model_config = ConfigDict(allow_inf_nan=False)
+
+    pitch_hz: float = Field(
+        ge=MIN_PITCH_HZ, le=MAX_PITCH_HZ, description="Median fundamental frequency."
+    )
+    pitch_spread_semitones: float = Field(
+        ge=0, le=MAX_PITCH_SPREAD_SEMITONES, description="Interquartile range of the pitch."
+    )
     syllables_per_second: float | None = Field(
-        default=None, ge=0.5, le=12, description="Null if the sample was too short to measure it."
+        default=None,
+        ge=MIN_SYLLABLES_PER_SECOND,
+        le=MAX_SYLLABLES_PER_SECOND,
+        description="Null if the sample was too short to measure it.",
     )
     timbre: list[Annotated[float, Field(ge=-500, le=500)]] = Field(
         min_length=TIMBRE_COEFFICIENT_COUNT,

@@ -1,0 +1,55 @@
+"""Fundamental frequency estimation with the YIN algorithm (de Cheveigné and Kawahara, 2002)."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+from tablemate.audio.voice_features import MAX_PITCH_HZ, MIN_PITCH_HZ
+from tablemate.audio.waveform import Samples
+
+FRAME_SAMPLE_RATE = 8_000
+FRAME_LENGTH = 384
+
+_MIN_LAG = FRAME_SAMPLE_RATE // MAX_PITCH_HZ
+_MAX_LAG = FRAME_SAMPLE_RATE // MIN_PITCH_HZ
+# The minimum at _MAX_LAG needs a neighbour on each side.
+_LAG_COUNT = _MAX_LAG + 2
+_WINDOW_LENGTH = FRAME_LENGTH - _LAG_COUNT
+# Without the upper harmonics, a period that falls between two lags still gives a deep minimum.
+_LOW_PASS_RESPONSE = 1 / (1 + (np.fft.rfftfreq(FRAME_LENGTH, 1 / FRAME_SAMPLE_RATE) / 1_000) ** 4)
+_MAX_APERIODICITY = 0.25
+_APERIODICITY_TOLERANCE = 0.1
+
+
+def estimate_pitches(frames: Samples) -> NDArray[np.float64]:
+    """Return the pitch in Hz of each row of `frames`, or NaN where it is unvoiced.
+
+    Each row has FRAME_LENGTH samples at FRAME_SAMPLE_RATE.
+    """
+    aperiodicity = _compute_aperiodicity(frames)
+    before = aperiodicity[:, _MIN_LAG - 1 : -2]
+    centre = aperiodicity[:, _MIN_LAG:-1]
+    after = aperiodicity[:, _MIN_LAG + 1 :]
+
+    # Every multiple of the period is a minimum too, so the first of the deepest minima is taken.
+    threshold = centre.min(axis=1, keepdims=True) + _APERIODICITY_TOLERANCE
+    is_candidate = (centre < before) & (centre <= after) & (centre < threshold)
+    selection = np.arange(len(frames)), is_candidate.argmax(axis=1)
+    is_voiced = is_candidate[selection] & (centre[selection] < _MAX_APERIODICITY)
+
+    # The vertex of a parabola through three lags gives the period to a fraction of a sample.
+    curvature = np.where(is_voiced, (before - 2 * centre + after)[selection], np.nan)
+    periods = _MIN_LAG + selection[1] + (before - after)[selection] / (2 * curvature)
+    return np.asarray(FRAME_SAMPLE_RATE / periods)
+
+
+def _compute_aperiodicity(frames: Samples) -> NDArray[np.float64]:
+    """Return YIN's cumulative mean normalized difference for each frame and lag."""
+    spectra = np.fft.rfft(frames) * _LOW_PASS_RESPONSE
+    filtered_frames = np.fft.irfft(spectra)
+    window_spectra = np.fft.rfft(filtered_frames[:, :_WINDOW_LENGTH], FRAME_LENGTH)
+    correlation = np.fft.irfft(spectra * window_spectra.conj())[:, :_LAG_COUNT]
+
+    cumulative_energy = np.pad(np.cumsum(filtered_frames**2, axis=1), ((0, 0), (1, 0)))
+    energy = cumulative_energy[:, _WINDOW_LENGTH:-1] - cumulative_energy[:, :_LAG_COUNT]
+    difference = np.maximum(energy[:, :1] + energy - 2 * correlation, 1e-12)
+    return np.asarray(difference * np.arange(_LAG_COUNT) / np.cumsum(difference, axis=1))
