@@ -1,0 +1,16 @@
+import pytest
+
+from tablemate.payments.gateway import create_gateway
+from test.payments.processor import GATEWAY_URL, WEBHOOK_SECRET
+
+
+@pytest.fixture
+def settings(settings):
+    return settings.model_copy(
+        update={"payment_gateway_url": GATEWAY_URL, "payment_webhook_secret": WEBHOOK_SECRET}
+    )
+
+
+@pytest.fixture
+def gateway(settings):
+    return create_gateway(settings)
