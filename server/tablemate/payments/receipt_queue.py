@@ -27,6 +27,7 @@ def init_receipt_queue(app: Flask, settings: Settings) -> Celery:
     init_mail(app, settings)
     celery = Celery(app.name, broker=settings.redis_url or "memory://", set_as_current=False)
     celery.conf.update(
+        broker_connection_max_retries=None,
         broker_transport_options={
             "max_retries": 0,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,

@@ -2,6 +2,7 @@ import pytest
 
 from tablemate.payments.gateway import create_gateway
 from test.payments.processor import GATEWAY_URL, WEBHOOK_SECRET
+from test.payments.smtp_server import run_smtp_server
 
 
 @pytest.fixture
@@ -14,3 +15,9 @@ def settings(settings):
 @pytest.fixture
 def gateway(settings):
     return create_gateway(settings)
+
+
+@pytest.fixture
+def mailbox(settings):
+    with run_smtp_server(settings.mail_port) as mailbox:
+        yield mailbox
