@@ -17,7 +17,7 @@
     <p class="total"><span>Total</span> <strong>{{ price }}</strong></p>
   </section>
 </main>
-<form method="post">
+<form method="post" aria-label="Test payment">
   <input type="hidden" name="paymentId" value="{{ payment_id }}" />
   <label for="email">Email for the receipt (optional, needs MAIL_SERVER)</label>
   <input id="email" name="email" type="email" autocomplete="off" />

@@ -74,7 +74,7 @@ def show_cancelled() -> str:
 def show_failed() -> str:
     return _render_result(
         "alert",
-        "Payment didn’t go through",
+        "Payment failed",
         "You weren’t charged. Close this page and try again, or use another card.",
     )
 

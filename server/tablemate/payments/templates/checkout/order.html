@@ -11,8 +11,8 @@
     <p class="total"><span>Total</span> <strong>{{ price }}</strong></p>
   </section>
   <ul class="card">
-    <li>{{ render_icon("check") }} You pay once. Nothing renews by itself.</li>
-    <li>{{ render_icon("microphone") }} Only recorded speech uses minutes.</li>
+    <li>{{ render_icon("check") }} Pay once. Nothing auto-renews.</li>
+    <li>{{ render_icon("microphone") }} Only speech uses minutes.</li>
     <li>{{ render_icon("clock") }} {{ product.terms }}</li>
   </ul>
 </main>
