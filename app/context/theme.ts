@@ -26,6 +26,8 @@ export interface Colors {
   control: string;
   olderTurn: string;
   recording: string;
+  /** Darkens a side's `fill` when used as a tint. */
+  shade: string;
   bannerSurfaces: {warning: string; error: string};
   gradient: readonly [string, string];
 }
@@ -69,6 +71,7 @@ export const LIGHT_THEME: Theme = {
     control: '#FFFFFF',
     olderTurn: '#FFFFFFB3',
     recording: '#DB3B00',
+    shade: '#000000',
     bannerSurfaces: {warning: '#FBF0DC', error: '#FBEEEE'},
     gradient: ['#6B46C1', '#1E6FF5'],
   },
@@ -112,6 +115,7 @@ export const DARK_THEME: Theme = {
     control: '#FFFFFF1A',
     olderTurn: '#FFFFFF12',
     recording: '#DB3B00',
+    shade: '#000000',
     bannerSurfaces: {warning: '#382D2D', error: '#3A273B'},
     gradient: ['#1E0071', '#007FAA'],
   },
