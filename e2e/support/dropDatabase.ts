@@ -1,0 +1,1 @@
+export {dropDatabase as default} from './database';

@@ -1,0 +1,1 @@
+"""The development server and its stand-ins. Production code never imports this package."""
