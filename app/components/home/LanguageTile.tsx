@@ -1,0 +1,92 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {RADII} from '../../context/theme';
+import {useTheme} from '../../context/ThemeContext';
+import {useLanguageLimitations} from '../../hooks/useLanguageLimitations';
+import {useLanguageNames} from '../../hooks/useLanguageNames';
+import type {Side} from '../../types/conversation';
+import {AppText} from '../AppText';
+import {HEADLINE_MAX_FONT_SCALE} from '../Headline';
+import {Icon} from '../Icon';
+import {Row} from '../Row';
+import {Touchable} from '../Touchable';
+
+interface LanguageTileProps {
+  side: Side;
+  code: string;
+  onPress(): void;
+}
+
+export function LanguageTile({side, code, onPress}: LanguageTileProps) {
+  const {t} = useTranslation();
+  const {colors, sides, isDark} = useTheme();
+  const {language, languageName, optionName, nativeTitle} =
+    useLanguageNames(code);
+  const limitations = useLanguageLimitations(code);
+  const {accent, tile} = sides[side];
+  const caption = t(`language.side${side}`);
+  const notes = limitations.map(({kind}) => t(`language.note.${kind}`));
+
+  return (
+    <Touchable
+      aria-label={[`${caption} ${optionName}`, ...notes].join('. ')}
+      onPress={onPress}
+      style={[styles.tile, isDark && styles.unframed, {backgroundColor: tile}]}>
+      <Row gap={8}>
+        <View style={styles.text}>
+          <AppText variant="chip" color={accent} style={styles.caption}>
+            {caption}
+          </AppText>
+          <AppText
+            variant="headline"
+            maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}>
+            {languageName}
+            <AppText
+              variant="title"
+              color={colors.textSecondary}
+              maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}
+              style={styles.region}>
+              {optionName.slice(languageName.length)}
+            </AppText>
+          </AppText>
+          {nativeTitle && (
+            <AppText
+              variant="detail"
+              color={colors.textSecondary}
+              language={language}>
+              {nativeTitle}
+            </AppText>
+          )}
+          {limitations.map(({kind, icon, severity}, index) => (
+            <Row key={kind} gap={6} style={styles.note}>
+              <Icon name={icon} color={colors[severity]} size={16} />
+              <AppText
+                variant="caption"
+                color={colors[severity]}
+                style={styles.noteText}>
+                {notes[index]}
+              </AppText>
+            </Row>
+          ))}
+        </View>
+        <Icon name="chevron-right" color={accent} size={24} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    borderRadius: RADII.inner,
+    paddingLeft: 20,
+    paddingRight: 12,
+    paddingVertical: 14,
+  },
+  unframed: {borderRadius: RADII.card},
+  text: {flex: 1},
+  caption: {marginBottom: 4},
+  region: {fontWeight: '500', lineHeight: undefined},
+  note: {marginTop: 4},
+  noteText: {flex: 1, fontWeight: '500'},
+});

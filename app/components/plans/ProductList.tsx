@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {selectProducts} from '../../redux/selectors/entitlement';
+import {loadProducts} from '../../redux/thunks/purchases';
+import type {ProductId} from '../../types/entitlement';
+import {Banner} from '../Banner';
+import {Spinner} from '../Spinner';
+import {ProductCard} from './ProductCard';
+
+interface ProductListProps {
+  selectedId: ProductId;
+  onSelect(productId: ProductId): void;
+}
+
+export function ProductList({selectedId, onSelect}: ProductListProps) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const catalog = useAppSelector(selectProducts);
+
+  switch (catalog.status) {
+    case 'loading':
+      return <Spinner />;
+    case 'failed':
+      return (
+        <Banner
+          severity="error"
+          icon="alert-circle-outline"
+          message={t('plans.pricesFailed')}
+          maxFontScale={1.5}
+          action={{
+            label: t('common.tryAgain'),
+            onPress: () => dispatch(loadProducts()),
+          }}
+        />
+      );
+    case 'loaded':
+      return (
+        <View
+          role="radiogroup"
+          aria-label={t('plans.title')}
+          style={styles.list}>
+          {catalog.products.map(product => (
+            <ProductCard
+              key={product.id}
+              product={product}
+              isSelected={product.id === selectedId}
+              onSelect={() => onSelect(product.id)}
+            />
+          ))}
+        </View>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  list: {gap: 10},
+});
