@@ -1,0 +1,1 @@
+"""Rule-based translation with the Apertium system packages."""
