@@ -2,8 +2,7 @@
 
 from gunicorn.arbiter import Arbiter
 
-from tablemate.config import Settings, read_settings
-from tablemate.turns.speech_tokens import MAX_REQUEST_LINE_BYTES
+from tablemate.config import MAX_REQUEST_LINE_BYTES, Settings, read_settings
 
 # For requests that use no engine, such as /health and /v1/entitlement.
 SPARE_THREAD_COUNT = 32

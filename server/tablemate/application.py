@@ -19,12 +19,16 @@ from tablemate.openapi import init_openapi
 from tablemate.payments.extension import init_payments
 from tablemate.payments.gateway import PaymentGateway
 from tablemate.rate_limits import init_rate_limits
+from tablemate.request_parsing import ApiJsonProvider, ApiRequest
 from tablemate.turns.extension import init_turns
 
 ExceptionInfo = tuple[type, BaseException, TracebackType] | tuple[None, None, None]
 
 
 class TablemateApp(APIFlask):
+    request_class = ApiRequest
+    json_provider_class = ApiJsonProvider
+
     def log_exception(self, exc_info: ExceptionInfo) -> None:
         """Log the route's pattern. Flask logs the path, which can hold a token."""
         self.logger.error(
@@ -41,7 +45,6 @@ def create_app(settings: Settings, engines: Engines, gateway: PaymentGateway | N
         version="1",
         docs_path=None,
         spec_path=None,
-        static_folder=None,
     )
     app.config.update(SETTINGS=settings, SECRET_KEY=settings.secret_key)
     app.after_request(_add_default_headers)
@@ -57,8 +60,9 @@ def create_app(settings: Settings, engines: Engines, gateway: PaymentGateway | N
     app.register_blueprint(health.blueprint)
     init_openapi(app)
 
+    # Proxies append to X-Forwarded-For, but replace X-Forwarded-Proto.
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))  # type: ignore[method-assign]
     return app
 
 

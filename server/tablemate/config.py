@@ -8,6 +8,9 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
+# An audio URL carries its text. This is the largest limit that gunicorn accepts.
+MAX_REQUEST_LINE_BYTES = 8190
+
 
 class DatabaseSettings(BaseSettings):
     """The only setting that migrations need."""

@@ -4,8 +4,7 @@ from collections.abc import Mapping
 from typing import Literal
 
 from apiflask import APIFlask, HTTPError
-from flask import current_app
-from flask.typing import ResponseReturnValue
+from flask import Response, current_app
 from pydantic import Field
 from sqlalchemy import exc
 
@@ -14,6 +13,7 @@ from tablemate.camel_model import CamelModel
 RETRY_AFTER_SECONDS = 3
 
 ErrorCode = Literal[
+    "amountMismatch",
     "audioExpired",
     "audioTooLong",
     "audioUndecodable",
@@ -76,7 +76,7 @@ class ServerBusyError(ApiError):
     message = "The server is at capacity."
 
 
-def render_error(error: HTTPError) -> ResponseReturnValue:
+def render_error(error: HTTPError) -> Response:
     """Return the response for an error of ours, of APIFlask's validation or of Werkzeug."""
     if isinstance(error, ApiError):
         code = error.code
@@ -96,7 +96,7 @@ def _describe_invalid_parameters(detail: Mapping[str, Mapping[str, list[str]]]) 
     )
 
 
-def _render_database_error(error: exc.SQLAlchemyError) -> ResponseReturnValue:
+def _render_database_error(error: exc.SQLAlchemyError) -> Response:
     current_app.logger.error("The database is unavailable: %s", type(error).__name__)
     return render_error(DatabaseUnavailableError())
 

@@ -1,5 +1,6 @@
 """Live updates over Socket.IO. They only arrive sooner: HTTP carries the same information."""
 
+import logging
 import threading
 from collections import deque
 from collections.abc import Iterable
@@ -8,9 +9,10 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from apiflask import APIFlask
 from flask import current_app, session
-from flask_socketio import ConnectionRefusedError, SocketIO, join_room, leave_room
+from flask_socketio import SocketIO, join_room, leave_room
 from pydantic import ValidationError
 from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from werkzeug.exceptions import ServiceUnavailable
 
 from tablemate.authentication import parse_install_id
@@ -79,7 +81,7 @@ def _get_installation_room(install_id: UUID) -> str:
 def _handle_connect(auth: object) -> None:
     install_id = parse_install_id(str(auth.get("installId"))) if isinstance(auth, dict) else None
     if install_id is None:
-        raise ConnectionRefusedError("unauthorized")
+        raise SocketRefusedError("unauthorized")
     join_room(_get_installation_room(install_id))
     session["turn_rooms"] = deque()
 
@@ -105,13 +107,16 @@ def init_events(app: APIFlask, settings: Settings) -> None:
     if settings.redis_url:
         client_manager = RedisManager(settings.redis_url, redis_options=REDIS_TIMEOUT_OPTIONS)
     socketio = SocketIO()
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="threading",
         async_handlers=False,
         client_manager=client_manager,
         # No cookie authorizes a socket, so another origin gains nothing by opening one.
         cors_allowed_origins="*",
+        # Without loggers, the libraries add handlers of their own and log each line twice.
+        engineio_logger=logging.getLogger("engineio"),
+        logger=logging.getLogger("socketio"),
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         # Long polling would need sticky sessions.
         transports=["websocket"],

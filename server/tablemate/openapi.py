@@ -2,12 +2,14 @@
 
 import json
 import re
-from typing import Any
+from typing import Any, cast
 
 from apiflask import APIFlask
 from pydantic.alias_generators import to_camel
 
 from tablemate.errors import ErrorBody
+
+JsonObject = dict[str, Any]
 
 # APIFlask copies a nested model into each parent as "Parent.Child", and has two error schemas.
 _PARENT_PREFIX_PATTERN = re.compile(r'(?<="#/components/schemas/)\w+\.')
@@ -16,26 +18,8 @@ _ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/
 
 
 def init_openapi(app: APIFlask) -> None:
-    """Call after every blueprint is registered."""
     app.config.update(OPENAPI_VERSION="3.1.0", AUTO_OPERATION_ID=True, AUTO_SERVERS=False)
-    view_names_by_default_id = {
-        endpoint.replace(".", "_"): view.__name__ for endpoint, view in app.view_functions.items()
-    }
-
-    @app.spec_processor
-    def process_document(document: dict[str, Any]) -> dict[str, Any]:
-        document = _merge_nested_schemas(document)
-        schemas = document["components"]["schemas"]
-        for name in _ERROR_SCHEMA_NAMES:
-            del schemas[name]
-        schemas["ErrorBody"] = ErrorBody.model_json_schema()
-        for operations in document["paths"].values():
-            for method, operation in operations.items():
-                default_id = operation["operationId"].removeprefix(f"{method}_")
-                if default_id in view_names_by_default_id:
-                    operation["operationId"] = to_camel(view_names_by_default_id[default_id])
-                _complete_operation(operation)
-        return document
+    app.spec_processor(lambda document: _process_document(app, cast(JsonObject, document)))
 
 
 def serialize_openapi(app: APIFlask) -> str:
@@ -43,8 +27,25 @@ def serialize_openapi(app: APIFlask) -> str:
     return json.dumps(app.spec, indent=2, sort_keys=True) + "\n"
 
 
-def _merge_nested_schemas(document: dict[str, Any]) -> dict[str, Any]:
-    merged: dict[str, Any] = json.loads(_PARENT_PREFIX_PATTERN.sub("", json.dumps(document)))
+def _process_document(app: APIFlask, document: JsonObject) -> JsonObject:
+    document = _merge_nested_schemas(document)
+    schemas = document["components"]["schemas"]
+    for name in _ERROR_SCHEMA_NAMES:
+        del schemas[name]
+    schemas["ErrorBody"] = ErrorBody.model_json_schema()
+
+    # APIFlask's operationId is "post_speech_create_speech", and ours is "createSpeech".
+    views = {endpoint.replace(".", "_"): view for endpoint, view in app.view_functions.items()}
+    for operations in document["paths"].values():
+        for method, operation in operations.items():
+            view = views[operation["operationId"].removeprefix(f"{method}_")]
+            operation["operationId"] = to_camel(view.__name__)
+            _complete_operation(operation)
+    return document
+
+
+def _merge_nested_schemas(document: JsonObject) -> JsonObject:
+    merged: JsonObject = json.loads(_PARENT_PREFIX_PATTERN.sub("", json.dumps(document)))
     components = merged["components"]
     components["schemas"] = {
         name.rpartition(".")[2]: schema for name, schema in components["schemas"].items()
@@ -52,7 +53,7 @@ def _merge_nested_schemas(document: dict[str, Any]) -> dict[str, Any]:
     return merged
 
 
-def _complete_operation(operation: dict[str, Any]) -> None:
+def _complete_operation(operation: JsonObject) -> None:
     if "requestBody" in operation:
         operation["requestBody"]["required"] = True
     operation["responses"]["default"] = {"description": "Any other error"}

@@ -7,7 +7,7 @@ from collections.abc import Callable
 from typing import ParamSpec, TypeVar
 
 from apiflask import APIFlask
-from flask.typing import ResponseReturnValue
+from flask import Response
 from flask_limiter import Limiter, RateLimitExceeded
 from flask_limiter.util import get_remote_address
 
@@ -29,7 +29,8 @@ class RateLimitedError(ApiError):
     code = "rateLimited"
 
 
-class DailyLimitReachedError(RateLimitedError):
+class DailyLimitReachedError(ApiError):
+    status_code = 429
     code = "dailyLimitReached"
 
 
@@ -79,7 +80,7 @@ def count_free_turn() -> None:
     """Count a turn made without a pass or plan: each new installId has new free minutes."""
 
 
-def _render_exceeded_limit(error: RateLimitExceeded) -> ResponseReturnValue:
+def _render_exceeded_limit(error: RateLimitExceeded) -> Response:
     limit = error.limit.limit
     error_class = DailyLimitReachedError if limit.GRANULARITY.name == "day" else RateLimitedError
     reset_at = limiter.current_limit.reset_at if limiter.current_limit else 0

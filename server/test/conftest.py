@@ -14,6 +14,7 @@ from tablemate.authentication import INSTALL_ID_HEADER
 from tablemate.config import Settings
 from tablemate.database import db, init_database
 from tablemate.engines.selection import Engines
+from test.api_client import ApiClient
 from test.fakes import FakeSpeaker, FakeTranscriber, FakeTranslator
 
 ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
@@ -109,3 +110,9 @@ def authorized_client(app, install_id):
     client = app.test_client()
     client.environ_base[f"HTTP_{INSTALL_ID_HEADER.upper().replace('-', '_')}"] = str(install_id)
     return client
+
+
+@pytest.fixture
+def api(app, install_id):
+    """A client for `install_id` that has one method per call."""
+    return ApiClient.from_app(app, install_id)

@@ -1,8 +1,7 @@
 """The errors of the conversation routes, and those that engine exceptions become."""
 
 from apiflask import APIFlask
-from flask import current_app
-from flask.typing import ResponseReturnValue
+from flask import Response, current_app
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from tablemate.audio.decoding import AudioTooLongError, UndecodableAudioError
@@ -45,22 +44,22 @@ class UnprocessableParameterError(ApiError):
 
 def register_error_handlers(app: APIFlask) -> None:
     @app.errorhandler(RequestEntityTooLarge)
-    def render_large_request(_error: RequestEntityTooLarge) -> ResponseReturnValue:
+    def render_large_request(_error: RequestEntityTooLarge) -> Response:
         return render_error(RequestTooLargeError())
 
     @app.errorhandler(AudioTooLongError)
-    def render_long_audio(error: AudioTooLongError) -> ResponseReturnValue:
+    def render_long_audio(error: AudioTooLongError) -> Response:
         return render_error(UnprocessableParameterError("audioTooLong", "audio", error))
 
     @app.errorhandler(UndecodableAudioError)
-    def render_undecodable_audio(error: UndecodableAudioError) -> ResponseReturnValue:
+    def render_undecodable_audio(error: UndecodableAudioError) -> Response:
         return render_error(UnprocessableParameterError("audioUndecodable", "audio", error))
 
     @app.errorhandler(LanguageUnavailableError)
-    def render_unavailable_language(error: LanguageUnavailableError) -> ResponseReturnValue:
+    def render_unavailable_language(error: LanguageUnavailableError) -> Response:
         return render_error(UnprocessableParameterError("languageUnavailable", "language", error))
 
     @app.errorhandler(EngineError)
-    def render_engine_failure(error: EngineError) -> ResponseReturnValue:
+    def render_engine_failure(error: EngineError) -> Response:
         current_app.logger.error("An engine failed: %s", error)
         return render_error(EngineFailedError())

@@ -1,6 +1,6 @@
 """The steps from a recording or a text to its translation, and from a text to speech."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import Literal
@@ -9,6 +9,7 @@ from flask import current_app
 
 from tablemate.audio.decoding import decode_recording
 from tablemate.audio.encoding import encode_mp3
+from tablemate.audio.speech_detection import detect_speech
 from tablemate.audio.voice_analysis import extract_voice_features
 from tablemate.audio.voice_features import VoiceFeatures
 from tablemate.config import Settings
@@ -17,11 +18,13 @@ from tablemate.engines.interfaces import EngineError, Formality
 from tablemate.engines.selection import Engines
 from tablemate.languages import Language
 from tablemate.text.normalization import normalize_text
+from tablemate.text.number_words import load_lexicon
 from tablemate.text.numbers import has_number_mismatch
-from tablemate.text.pronunciation import get_pronunciation
+from tablemate.text.pronunciation import get_pronunciation, warm_up_pronunciation
 from tablemate.turns.work_queue import WorkQueue
 
 MIN_RECORDING_SECONDS = 0.5
+MIN_VOICE_SAMPLE_VOICED_SECONDS = 1.5
 
 TranslationWarning = Literal["numberMismatch", "formalityIgnored"]
 
@@ -99,15 +102,28 @@ class Pipeline:
 
     def analyze_voice(self, audio: bytes) -> VoiceFeatures | None:
         """Return the features of the voice in `audio`, or None without enough voiced speech."""
-        return self._interpretation_queue.run(
-            lambda: extract_voice_features(decode_recording(audio)), self._create_deadline()
-        )
+
+        def analyze() -> VoiceFeatures | None:
+            recording = decode_recording(audio)
+            # Music has a pitch too, so only speech detection can rule it out.
+            if detect_speech(recording) is None:
+                return None
+            return extract_voice_features(recording, MIN_VOICE_SAMPLE_VOICED_SECONDS)
+
+        return self._interpretation_queue.run(analyze, self._create_deadline())
 
     def synthesize_mp3(self, text: str, language: Language, voice: VoiceFeatures | None) -> bytes:
         deadline = self._create_deadline()
         return self._synthesis_queue.run(
             lambda: encode_mp3(self.engines.synthesize(text, language, voice, deadline)), deadline
         )
+
+    def warm_up(self, languages: Sequence[Language]) -> None:
+        """Load the models and dictionaries of `languages`. Blocks until done."""
+        self.engines.warm_up(languages)
+        for language in languages:
+            warm_up_pronunciation(language)
+            load_lexicon(language.primary_subtag)
 
     def _create_deadline(self) -> Deadline:
         return Deadline.from_timeout(self._timeout_seconds)

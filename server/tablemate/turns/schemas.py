@@ -56,7 +56,7 @@ class SpeechResponse(CamelModel):
 class TranslationResponse(SpeechResponse):
     translated_text: str
     pronunciation: str | None = Field(default=None, description="In Latin letters.")
-    warnings: list[TranslationWarning] = []
+    warnings: list[TranslationWarning] = Field(default=[])
 
 
 class TranslatedTurn(TranslationResponse):

@@ -4,6 +4,7 @@ from flask import url_for
 from pydantic import BaseModel
 
 from tablemate.audio.voice_features import VoiceFeatures
+from tablemate.config import MAX_REQUEST_LINE_BYTES
 from tablemate.languages import Language
 from tablemate.tokens import InvalidTokenError, decode_token, encode_token
 from tablemate.turns.errors import AudioExpiredError
@@ -12,8 +13,6 @@ from tablemate.turns.pipeline import get_pipeline
 
 TOKEN_PURPOSE = "speech"
 TOKEN_LIFETIME_SECONDS = 10 * 60
-# The largest limit that gunicorn accepts. nginx's default is 8,192.
-MAX_REQUEST_LINE_BYTES = 8190
 # The margin is for the method, the rest of the path and the HTTP version.
 MAX_TOKEN_LENGTH = MAX_REQUEST_LINE_BYTES - 100
 

@@ -5,9 +5,9 @@ import threading
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 
-from tablemate.engines.selection import Engines
 from tablemate.errors import ServerBusyError
 from tablemate.languages import Language
+from tablemate.turns.pipeline import Pipeline
 
 logger = logging.getLogger(__name__)
 
@@ -18,8 +18,8 @@ MAX_PENDING_WARMUP_COUNT = 32
 class WarmupScheduler:
     """Runs warm-ups in the background. Requests for a pair that is still pending are merged."""
 
-    def __init__(self, engines: Engines) -> None:
-        self._engines = engines
+    def __init__(self, pipeline: Pipeline) -> None:
+        self._pipeline = pipeline
         self._executor = ThreadPoolExecutor(THREAD_COUNT, "warmup")
         self._pending: set[frozenset[Language]] = set()
         self._lock = threading.Lock()
@@ -36,7 +36,7 @@ class WarmupScheduler:
 
     def _warm_up(self, languages: Sequence[Language]) -> None:
         try:
-            self._engines.warm_up(languages)
+            self._pipeline.warm_up(languages)
         except Exception:
             logger.exception("A warm-up failed")
         finally:

@@ -1,0 +1,57 @@
+import os
+import subprocess
+import sys
+
+import pytest
+
+from test.api_client import get_error
+from test.deployment.servers import SERVER_DIRECTORY
+
+
+def run_module(*arguments, **environment):
+    return subprocess.run(
+        [sys.executable, "-m", *arguments],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | environment,
+        capture_output=True,
+        text=True,
+    )
+
+
+@pytest.mark.parametrize(
+    ("environment", "expected_names"),
+    [
+        ({"SECRET_KEY": ""}, ["DATABASE_URL", "SECRET_KEY"]),
+        (
+            {"DATABASE_URL": "postgresql:///unused", "SECRET_KEY": "key", "WEB_CONCURRENCY": "2"},
+            ["REDIS_URL"],
+        ),
+    ],
+)
+def test_gunicorn_refuses_to_start_and_names_the_missing_settings(environment, expected_names):
+    result = run_module("gunicorn", "--bind=127.0.0.1:0", **environment)
+
+    assert result.returncode != 0
+    assert [name for name in expected_names if name in result.stderr] == expected_names
+
+
+def test_production_entry_point_serves_real_engines_only(start_server, tmp_path):
+    api = start_server("wsgi:app", MODEL_DIRECTORY=str(tmp_path)).create_client()
+
+    assert "casa" in api.post_retranslate(text="The house is red.").json()["translatedText"]
+    assert get_error(api.post_retranslate(to="th-TH")) == (422, "languageUnavailable")
+
+
+def test_migrations_need_only_the_database_url(database):
+    assert run_module("flask", "db", "upgrade", DATABASE_URL=database).returncode == 0
+
+
+def test_migrations_without_a_database_url_name_it():
+    result = run_module("flask", "db", "upgrade")
+
+    assert result.returncode != 0
+    assert "Set DATABASE_URL" in result.stderr
+
+
+def test_model_command_needs_no_settings():
+    assert "LANGUAGE" in run_module("flask", "models", "download", "--help").stdout
