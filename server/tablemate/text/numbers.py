@@ -8,7 +8,7 @@ import regex
 from tablemate.languages import Language
 from tablemate.text.clock_times import normalize_dotted_times, widen_clock_times
 from tablemate.text.number_mentions import Mention, can_read_words, find_mentions
-from tablemate.text.number_words import fold_text, load_lexicon, spell_number
+from tablemate.text.number_words import fold_text, spell_number
 
 # Languages also say one and two as an article, a dual or a word such as "both".
 MAX_IMPLICIT_VALUE = 2
@@ -57,12 +57,6 @@ def has_number_mismatch(
         or len(numeral.digits.strip("0")) >= MIN_UNSPELLED_DIGIT_COUNT
         for numeral in _find_missing_numerals(spoken, translated)
     )
-
-
-def warm_up_number_check(language: Language) -> None:
-    """Build the number words of `language`, which takes tens of milliseconds once."""
-    can_read_words(language.primary_subtag)
-    load_lexicon(language.primary_subtag)
 
 
 def _read_passage(text: str, language: Language, other_text: str) -> Passage:
