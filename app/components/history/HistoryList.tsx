@@ -1,4 +1,4 @@
-import {startOfDay} from 'date-fns';
+import {startOfDay} from 'date-fns/startOfDay';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet} from 'react-native';

@@ -1,28 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../../context/ThemeContext';
 import {useSave} from '../../hooks/useSave';
 import {useAppSelector} from '../../redux/hooks';
 import {selectSettings} from '../../redux/selectors/settings';
-import {
-  disableHistory,
-  enableHistory,
-  setRetentionDays,
-} from '../../redux/thunks/settings';
-import {AppText} from '../AppText';
+import {disableHistory, enableHistory} from '../../redux/thunks/settings';
 import {Card, CardDivider} from '../Card';
-import {ChoicePills} from '../ChoicePills';
 import {ConfirmDialog} from '../ConfirmDialog';
 import {SwitchRow} from '../SwitchRow';
-
-const RETENTION_DAYS = [1, 7, 30] as const;
+import {RetentionChoice} from './RetentionChoice';
 
 export function HistorySettings() {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const save = useSave();
-  const {historyEnabled, retentionDays} = useAppSelector(selectSettings);
+  const {historyEnabled} = useAppSelector(selectSettings);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function turnOffHistory(shouldDeleteHistory: boolean) {
@@ -42,20 +32,7 @@ export function HistorySettings() {
         }
       />
       <CardDivider />
-      <View style={styles.retention}>
-        <AppText variant="detail" color={colors.textSecondary}>
-          {t('settings.retention')}
-        </AppText>
-        <ChoicePills
-          label={t('settings.retention')}
-          choices={RETENTION_DAYS.map(days => ({
-            value: days,
-            label: t('common.days', {count: days}),
-          }))}
-          selectedValue={retentionDays}
-          onSelect={days => save(setRetentionDays(days))}
-        />
-      </View>
+      <RetentionChoice />
       <ConfirmDialog
         isDestructive
         isVisible={isConfirming}
@@ -75,7 +52,3 @@ export function HistorySettings() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  retention: {gap: 8, padding: 16, paddingTop: 12},
-});
