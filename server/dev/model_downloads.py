@@ -21,6 +21,8 @@ from tablemate.engines.translation.firefox import FirefoxTranslator
 from tablemate.engines.translation.firefox_models import find_model_files, get_model_pairs
 from tablemate.languages import Language
 
+DOWNLOAD_THREAD_NAME = "model-download"
+
 
 class BackgroundDownloader:
     """Runs each download on a daemon thread, so that none delays a request or Ctrl-C."""
@@ -47,7 +49,7 @@ class BackgroundDownloader:
                 return
             self._active_descriptions.add(description)
         threading.Thread(
-            target=self._run, args=(description, download), name="model-download", daemon=True
+            target=self._run, args=(description, download), name=DOWNLOAD_THREAD_NAME, daemon=True
         ).start()
 
     def _run(self, description: str, download: Callable[[], None]) -> None:

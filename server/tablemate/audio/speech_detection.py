@@ -17,7 +17,7 @@ FrameMask = NDArray[np.bool_]
 POSSIBLE_SPEECH_PROBABILITY = 0.35
 CERTAIN_SPEECH_PROBABILITY = 0.9
 # Audio that is kept before and after speech. A longer pause is shortened to twice this value.
-PADDING_SECONDS = 0.3
+PADDING_SECONDS = 0.2
 SUSTAINED_SPEECH_SECONDS = 0.8
 BRIEF_SPEECH_SECONDS = 0.09
 BRIEF_SPEECH_LEVEL_RATIO = 2.0
@@ -77,7 +77,7 @@ def detect_speech(recording: Waveform) -> Speech | None:
 def _normalize_level(frames: Samples) -> Samples:
     highest_peaks = np.sort(np.abs(frames).max(axis=1))[-IGNORED_PEAK_FRAME_COUNT - 1 :]
     gain = NORMALIZED_PEAK / max(float(highest_peaks[0]), NORMALIZED_PEAK / MAX_GAIN)
-    return np.clip(frames * gain, -1, 1)
+    return (frames * np.float32(gain)).clip(-1, 1)
 
 
 def _find_speech_frames(probabilities: Samples, levels: Samples) -> FrameMask:

@@ -52,9 +52,11 @@ class ServerRecognizer:
             files={"file": ("speech.wav", _encode_wav(segment), "audio/wav")},
         )
         try:
-            return TranscriptionResponse.model_validate_json(body).text
+            text = TranscriptionResponse.model_validate_json(body).text
         except ValidationError:
             raise EngineError("The transcription response is not JSON with a text field") from None
+        # whisper.cpp wraps its text inside words too. A line that starts a word has its own space.
+        return text.replace("\n", "")
 
 
 def _encode_wav(waveform: Waveform) -> bytes:

@@ -1,6 +1,7 @@
 """A speech model on sherpa-onnx, the runtime of both Moonshine and Whisper."""
 
 import os
+import sys
 import threading
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
@@ -12,7 +13,7 @@ from sherpa_onnx import OfflineRecognizer
 from tablemate.audio.waveform import RECORDING_SAMPLE_RATE, Waveform
 from tablemate.engines.interfaces import EngineError
 
-CPU_COUNT = os.cpu_count() or 1
+CPU_COUNT = len(os.sched_getaffinity(0)) if sys.platform == "linux" else os.cpu_count() or 1
 # These models are too small to gain from more threads on one segment.
 MAX_THREAD_COUNT = min(CPU_COUNT, 4)
 

@@ -14,9 +14,11 @@ MIN_LOOP_LENGTH = 72
 
 # Models that learned from subtitles describe sounds: "[BLANK_AUDIO]", "(música)", "♪".
 _SOUND_DESCRIPTION = regex.compile(r"\[[^\]]*\]|^\s*[(（*][^)）*]*[)）*]\s*$|[♪♫]")
+# Moonshine sometimes doubles a comma or a full stop. An ellipsis has three dots and is kept.
+_DOUBLED_PUNCTUATION = regex.compile(r"(?<![.,])([.,])\1(?![.,])")
 _LETTER_OR_DIGIT = regex.compile(r"[\p{L}\p{N}]")
 _LETTER = regex.compile(r"\p{L}")
-_REPETITION = regex.compile(r"(?P<unit>.{1,200}?)(?P=unit){2,}")
+_REPETITION = regex.compile(r"(?P<unit>\w.{0,200}?)(?P=unit){2,}")
 
 _LANGUAGES_WITHOUT_SPACES = {"ja", "yue", "zh"}
 _OPENCC_CONFIGURATIONS = {"zh-CN": "t2s", "yue-HK": "s2hk"}
@@ -25,6 +27,7 @@ _OPENCC_CONFIGURATIONS = {"zh-CN": "t2s", "yue-HK": "s2hk"}
 def clean_transcript(text: str) -> str:
     """Return `text` on one line without sound descriptions, or "" if no word remains."""
     text = " ".join(_SOUND_DESCRIPTION.sub(" ", text).split())
+    text = _DOUBLED_PUNCTUATION.sub(r"\1", text)
     return text if _LETTER_OR_DIGIT.search(text) else ""
 
 
