@@ -15,9 +15,9 @@ _MAX_LAG = FRAME_SAMPLE_RATE // MIN_PITCH_HZ
 _LAG_COUNT = _MAX_LAG + 2
 _WINDOW_LENGTH = FRAME_LENGTH - _LAG_COUNT
 # Without the upper harmonics, a period that falls between two lags still gives a deep minimum.
-_LOW_PASS_RESPONSE = 1 / (1 + (np.fft.rfftfreq(FRAME_LENGTH, 1 / FRAME_SAMPLE_RATE) / 1_000) ** 4)
-_MAX_APERIODICITY = 0.25
-_APERIODICITY_TOLERANCE = 0.1
+_LOW_PASS_RESPONSE = 1 / (1 + (np.fft.rfftfreq(FRAME_LENGTH, 1 / FRAME_SAMPLE_RATE) / 1_600) ** 4)
+_MAX_APERIODICITY = 0.3
+_OCTAVE_COST = 0.015
 
 
 def estimate_pitches(frames: Samples) -> NDArray[np.float64]:
@@ -30,16 +30,16 @@ def estimate_pitches(frames: Samples) -> NDArray[np.float64]:
     centre = aperiodicity[:, _MIN_LAG:-1]
     after = aperiodicity[:, _MIN_LAG + 1 :]
 
-    # Every multiple of the period is a minimum too, so the first of the deepest minima is taken.
-    threshold = centre.min(axis=1, keepdims=True) + _APERIODICITY_TOLERANCE
-    is_candidate = (centre < before) & (centre <= after) & (centre < threshold)
-    selection = np.arange(len(frames)), is_candidate.argmax(axis=1)
-    is_voiced = is_candidate[selection] & (centre[selection] < _MAX_APERIODICITY)
+    # The vertex of a parabola through three lags locates a minimum to a fraction of a sample.
+    is_minimum = (centre < before) & (centre <= after)
+    offsets = (before - after) / np.where(is_minimum, 2 * (before - 2 * centre + after), np.inf)
+    periods = np.arange(_MIN_LAG, _MAX_LAG + 1) + offsets
+    depths = np.where(is_minimum, centre - (before - after) * offsets / 4, np.inf)
 
-    # The vertex of a parabola through three lags gives the period to a fraction of a sample.
-    curvature = np.where(is_voiced, (before - 2 * centre + after)[selection], np.nan)
-    periods = _MIN_LAG + selection[1] + (before - after)[selection] / (2 * curvature)
-    return np.asarray(FRAME_SAMPLE_RATE / periods)
+    # Every multiple of the period is a minimum too, so a longer period must be clearly deeper.
+    selection = np.arange(len(frames)), (depths + _OCTAVE_COST * np.log2(periods)).argmin(axis=1)
+    is_voiced = depths[selection] < _MAX_APERIODICITY
+    return np.where(is_voiced, FRAME_SAMPLE_RATE / periods[selection], np.nan)
 
 
 def _compute_aperiodicity(frames: Samples) -> NDArray[np.float64]:

@@ -33,6 +33,9 @@ _MEL_FILTERS = np.maximum(0, 1 - np.abs(_BIN_BAND_INDICES - _BAND_INDICES[:, np.
 _DCT_MATRIX = np.sqrt(2 / _BAND_COUNT) * np.cos(
     np.pi / _BAND_COUNT * np.outer(np.arange(1, TIMBRE_COEFFICIENT_COUNT + 1), _BAND_INDICES + 0.5)
 )
+# The higher coefficients describe a sentence's vowels more than its speaker. Matching them in full
+# would move the formants that tell words apart.
+_LIFTER = np.linspace(1, 0, TIMBRE_COEFFICIENT_COUNT, endpoint=False) ** 2
 
 
 def measure_timbre(frames: Samples) -> list[float]:
@@ -48,10 +51,16 @@ def equalize_timbre(
     speech: Waveform, source_timbre: list[float], target_timbre: list[float]
 ) -> Waveform:
     """Filter `speech` from `source_timbre` towards `target_timbre`, within the gain limit."""
-    band_gains_db = np.subtract(target_timbre, source_timbre) @ _DCT_MATRIX
+    band_gains_db = (np.subtract(target_timbre, source_timbre) * _LIFTER) @ _DCT_MATRIX
     band_gains_db = band_gains_db.clip(-MAX_EQUALIZER_GAIN_DB, MAX_EQUALIZER_GAIN_DB)
     frequencies_hz = np.fft.rfftfreq(_EQUALIZER_TAP_COUNT, 1 / speech.sample_rate)
-    gains_db = np.interp(_convert_to_band_index(frequencies_hz), _BAND_INDICES, band_gains_db)
+    # Above the measured bands are the fricatives, which keep their level.
+    gains_db = np.interp(
+        _convert_to_band_index(frequencies_hz),
+        np.append(_BAND_INDICES, _BAND_COUNT + 1),
+        np.append(band_gains_db, 0),
+    )
     taps = np.fft.fftshift(np.fft.irfft(10 ** (gains_db / 20), _EQUALIZER_TAP_COUNT))
     taps = (taps * np.hanning(_EQUALIZER_TAP_COUNT)).astype(np.float32)
-    return Waveform(np.convolve(speech.samples, taps, "same"), speech.sample_rate)
+    samples = np.asarray(np.convolve(speech.samples, taps, "same"), np.float32)
+    return Waveform(samples, speech.sample_rate)

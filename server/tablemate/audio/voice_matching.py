@@ -12,8 +12,8 @@ from tablemate.audio.waveform import Waveform
 MAX_PITCH_CORRECTION_RATIO = 1.12
 MAX_SPEED_CHANGE = 0.1
 
-# The median of the analysis for human speech, which the engines' default speed stands for.
-_TYPICAL_SYLLABLES_PER_SECOND = 4.8
+# What the analysis gives for read speech, which the engines' default speed stands for.
+_TYPICAL_SYLLABLES_PER_SECOND = 5.2
 _MIN_VOICED_SECONDS = 0.06
 
 

@@ -10,8 +10,10 @@ if TYPE_CHECKING:
     from pyopenjtalk.types import NJDFeature as Morpheme
 
 # Open JTalk has fixed-size buffers, and its time and memory grow faster than a sentence's length.
-MAX_SEGMENT_LENGTH = 80
+MAX_SEGMENT_LENGTH = 60
 
+_KANA = "ァ-ヴ"
+_PAUSE_READINGS = frozenset("、？！")
 _UP_TO_LIMIT = f".{{1,{MAX_SEGMENT_LENGTH}}}"
 _SEGMENT_PATTERN = regex.compile(
     "|".join(
@@ -39,3 +41,17 @@ def analyze_segment(segment: str) -> "list[Morpheme]":
 
     # Sudachi's second dictionary would take 140 MB more, and rarely changes a reading.
     return pyopenjtalk.run_frontend(segment, use_sudachi_kanji_yomi=False)
+
+
+def create_labels(segment: str) -> list[str]:
+    """Return the input of the speech synthesizer for `segment`; none if it has no speech sound."""
+    import pyopenjtalk
+
+    morphemes = analyze_segment(segment)
+    # Open JTalk prints a reading that has any other character, and so user text, to stderr.
+    for morpheme in morphemes:
+        if morpheme["pron"] not in _PAUSE_READINGS:
+            morpheme["pron"] = regex.sub(rf"[^{_KANA}ー’]", "", morpheme["pron"]) or "、"
+    if not any(regex.search(f"[{_KANA}]", morpheme["pron"]) for morpheme in morphemes):
+        return []
+    return pyopenjtalk.make_label(morphemes)

@@ -3,16 +3,17 @@
 from functools import cache
 
 import regex
-from babel.numbers import get_group_symbol
+from babel.numbers import get_currency_name, get_group_symbol
 from unicode_rbnf import RbnfEngine
 
 from tablemate.languages import Language
 
 # espeak-ng misreads amounts in these languages, from the given value up: 20000 as two million in
-# Cantonese, 2000000 as two thousand in Macedonian. They are spelled out with the CLDR rules.
+# Cantonese, 1000000 as one thousand in Russian. They are spelled out with the CLDR rules.
 _MIN_SPELLED_VALUES = {
     **dict.fromkeys(["ne", "sw", "uk", "vi", "yue", "zh"], 0),
-    **dict.fromkeys(["be", "mk"], 1_000_000),
+    **dict.fromkeys(["be", "cs", "lt", "mk", "ru", "sl"], 1_000_000),
+    "sv": 1_000_000_000,
 }
 # espeak-ng omits or misnames the decimal separator in these languages.
 _DECIMAL_SEPARATOR_WORDS = {
@@ -31,7 +32,23 @@ _DECIMAL_SEPARATOR_WORDS = {
     "yue": "點",
     "zh": "点",
 }
-# espeak-ng omits these symbols in Mandarin and Cantonese.
+# espeak-ng omits these symbols in most languages.
+_CURRENCY_CODES = {
+    "€": "EUR",
+    "£": "GBP",
+    "¥": "JPY",
+    "￥": "JPY",
+    "₹": "INR",
+    "₩": "KRW",
+    "₽": "RUB",
+    "₺": "TRY",
+    "₴": "UAH",
+    "₫": "VND",
+    "₪": "ILS",
+    "฿": "THB",
+}
+# Elsewhere it reads "$" as "dollar", which does not presume a country.
+_LANGUAGES_WITHOUT_DOLLAR = frozenset({"az", "be", "cy", "eu", "ht", "kk", "ko", "mi", "uk", "uz"})
 _CHINESE_CURRENCY_NAMES = {
     "zh": {"$": "美元", "¥": "元", "￥": "元", "€": "欧元", "£": "英镑"},
     "yue": {"$": "蚊", "¥": "元", "￥": "元", "€": "歐元", "£": "英鎊"},
@@ -49,12 +66,26 @@ def rewrite_numbers(text: str, language: Language) -> str:
     text = regex.sub(r"\d", lambda match: str(int(match[0])), text)
     if language.primary_subtag in _CHINESE_CURRENCY_NAMES:
         text = _rewrite_chinese_units(text, language)
+    text = regex.sub(r"\p{Sc}", lambda match: _read_currency_symbol(match[0], language), text)
     return _compile_number_pattern(language).sub(lambda match: _read_number(match, language), text)
+
+
+def _read_currency_symbol(symbol: str, language: Language) -> str:
+    is_omitted_dollar = symbol == "$" and language.primary_subtag in _LANGUAGES_WITHOUT_DOLLAR
+    code = "USD" if is_omitted_dollar else _CURRENCY_CODES.get(symbol)
+    if code is None:
+        return symbol
+    # The count selects the plural form that most prices take.
+    return f" {get_currency_name(code, count=100, locale=_get_locale(language))} "
+
+
+def _get_locale(language: Language) -> str:
+    return language.code.replace("-", "_")
 
 
 @cache
 def _compile_number_pattern(language: Language) -> regex.Pattern[str]:
-    group_symbol = get_group_symbol(language.code.replace("-", "_"))
+    group_symbol = get_group_symbol(_get_locale(language))
     separator = f"[{' ' if group_symbol.isspace() else group_symbol}{_NO_BREAK_SPACES}]"
     integer_forms = [
         rf"(?<!\d{separator})[1-9]\d{{0,2}}(?:{separator}\d{{3}})+(?! \d)",
@@ -84,15 +115,17 @@ def _read_number(match: regex.Match[str], language: Language) -> str:
 
 def _read_integer(integer: str, subtag: str) -> str:
     digits = regex.sub(r"\D", "", integer)
-    max_digit_count = _MAX_UNGROUPED_AMOUNT_DIGITS if digits == integer else _MAX_AMOUNT_DIGITS
-    is_amount = len(digits) <= max_digit_count and not regex.match(r"0\d", digits)
     if subtag not in _MIN_SPELLED_VALUES:
         return digits
-    if not is_amount:
+    is_grouped_or_round = digits != integer or digits.endswith("0000")
+    max_digit_count = _MAX_AMOUNT_DIGITS if is_grouped_or_round else _MAX_UNGROUPED_AMOUNT_DIGITS
+    if len(digits) > max_digit_count or regex.match(r"0\d", digits):
         return _read_digits(digits, subtag)
     if int(digits) < _MIN_SPELLED_VALUES[subtag]:
         return digits
-    return _load_spelling_rules(subtag).format_number(int(digits)).text
+    words = _load_spelling_rules(subtag).format_number(int(digits)).text
+    # The Belarusian rules have a Latin "i" in their word for one.
+    return words.replace("i", "і") if subtag == "be" else words
 
 
 def _read_digits(digits: str, subtag: str) -> str:

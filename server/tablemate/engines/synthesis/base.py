@@ -68,8 +68,10 @@ def decode_wav(data: bytes, engine_name: str) -> Waveform:
 
 
 def _normalize_speech(speech: Waveform) -> Waveform:
-    """Scale `speech` to PEAK_AMPLITUDE and pad it, since players reject an empty file."""
+    """Scale `speech` in place to PEAK_AMPLITUDE and pad it, since players reject an empty file."""
     missing_sample_count = round(MIN_SPEECH_SECONDS * speech.sample_rate) - len(speech.samples)
-    samples = np.pad(speech.samples, (0, max(0, missing_sample_count)))
+    samples = speech.samples
+    if missing_sample_count > 0:
+        samples = np.pad(samples, (0, missing_sample_count))
     samples *= PEAK_AMPLITUDE / max(samples.max(), -samples.min(), _SILENCE_AMPLITUDE)
     return Waveform(samples, speech.sample_rate)

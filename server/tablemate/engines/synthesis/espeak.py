@@ -23,9 +23,19 @@ _VARIANT_PITCHES_HZ = {
     _HIGH_VARIANT: (142, 168, 203, 258, 333),
 }
 _HIGH_VARIANT_MIN_PITCH_HZ = 160
+# Tones, or a base pitch of their own, move these voices too far for the later pitch correction.
+_PITCH_RATIOS = {
+    ("mi", _LOW_VARIANT): 1.18,
+    ("vi", _HIGH_VARIANT): 0.77,
+    ("yue", _HIGH_VARIANT): 0.81,
+    ("yue", _LOW_VARIANT): 0.81,
+    ("zh", _HIGH_VARIANT): 0.85,
+    ("zh", _LOW_VARIANT): 0.85,
+}
 
-# espeak-ng reads text between "[[" and "]]" as phoneme codes.
-_BRACKET_REPLACEMENTS = str.maketrans("[]", "()")
+# espeak-ng reads text between "[[" and "]]" as phoneme codes, and spells out a Ukrainian word that
+# has a modifier letter apostrophe.
+_CHARACTER_REPLACEMENTS = str.maketrans("[]ʼ", "()'")
 
 
 class EspeakSpeaker(BaseSpeaker):
@@ -46,8 +56,8 @@ class EspeakSpeaker(BaseSpeaker):
     def _generate_speech(
         self, text: str, language: Language, voice: VoiceFeatures | None, deadline: Deadline
     ) -> Waveform:
-        variant, prosody_commands = ("", "") if voice is None else _select_prosody(voice)
-        text = rewrite_numbers(text, language).translate(_BRACKET_REPLACEMENTS)
+        variant, prosody_commands = ("", "") if voice is None else _select_prosody(voice, language)
+        text = rewrite_numbers(text, language).translate(_CHARACTER_REPLACEMENTS)
         output = self._pool.run_command(
             self._build_command(language, variant),
             f"{prosody_commands}{text}\n".encode(),
@@ -61,14 +71,15 @@ class EspeakSpeaker(BaseSpeaker):
         return (self._executable_path, "-v", voice_name, "-b", "1", "--stdin", "--stdout")
 
 
-def _select_prosody(voice: VoiceFeatures) -> tuple[str, str]:
+def _select_prosody(voice: VoiceFeatures, language: Language) -> tuple[str, str]:
     """Return the voice variant, and the embedded commands for pitch, pitch range and speed.
 
     Embedded commands, unlike options, can be given to a process that is already running.
     """
     variant = _HIGH_VARIANT if voice.pitch_hz >= _HIGH_VARIANT_MIN_PITCH_HZ else _LOW_VARIANT
-    pitch = np.interp(voice.pitch_hz, _VARIANT_PITCHES_HZ[variant], _PITCH_SETTINGS)
+    pitch_hz = voice.pitch_hz / _PITCH_RATIOS.get((language.primary_subtag, variant), 1)
+    pitch = np.interp(pitch_hz, _VARIANT_PITCHES_HZ[variant], _PITCH_SETTINGS)
     # The default range is 50. A much narrower one would erase the tones of a tonal language.
-    pitch_range = np.interp(voice.pitch_spread_semitones, (1, 3, 6), (42, 50, 60))
+    pitch_range = np.interp(voice.pitch_spread_semitones, (1.5, 3.5, 6.5), (42, 50, 60))
     words_per_minute = _DEFAULT_WORDS_PER_MINUTE * get_speed(voice)
     return variant, f"\x01{pitch:.0f}P\x01{pitch_range:.0f}R\x01{words_per_minute:.0f}S "

@@ -16,7 +16,7 @@ from tablemate.deadline import Deadline
 from tablemate.engines.interfaces import EngineError
 from tablemate.engines.synthesis.base import INT16_FULL_SCALE, MAX_SPEECH_SECONDS, BaseSpeaker
 from tablemate.languages import Language
-from tablemate.text.japanese import analyze_segment, split_segments
+from tablemate.text.japanese import create_labels, split_segments
 
 MAX_THREAD_COUNT = 4
 
@@ -24,6 +24,8 @@ _MEI_PITCH_HZ = 356
 # A lower voice has a longer vocal tract. Formants below 0.8 of Mei's lose intelligibility.
 _FORMANT_PITCHES_HZ = (110, 200, 280)
 _FORMANT_RATIOS = (0.8, 0.93, 1.0)
+# The synthesis filter diverges on a long run of one sound, such as laughter; shorter runs are safe.
+_MAX_STABLE_AMPLITUDE = 4
 _WARM_UP_TIMEOUT_SECONDS = 60
 
 
@@ -63,14 +65,15 @@ class OpenJTalkSpeaker(BaseSpeaker):
         return Waveform(np.concatenate(blocks), SPEECH_SAMPLE_RATE)
 
     def _synthesize_segment(self, segment: str, voice: VoiceFeatures | None) -> Samples:
-        # Imported on first use, as in analyze_segment.
-        import pyopenjtalk
+        # Imported on first use, as in tablemate.text.japanese.
+        from pyopenjtalk import DEFAULT_HTS_VOICE
+        from pyopenjtalk.htsengine import HTSEngine
 
-        morphemes = analyze_segment(segment)
-        if not any(morpheme["mora_size"] for morpheme in morphemes):
+        labels = create_labels(segment)
+        if not labels:
             return np.empty(0, np.float32)
         if not hasattr(self._thread_state, "engine"):
-            self._thread_state.engine = pyopenjtalk.HTSEngine(pyopenjtalk.DEFAULT_HTS_VOICE)
+            self._thread_state.engine = HTSEngine(DEFAULT_HTS_VOICE)
         engine = self._thread_state.engine
 
         # Resampling lowers the formants, and with them the pitch and speed: the engine compensates.
@@ -78,6 +81,15 @@ class OpenJTalkSpeaker(BaseSpeaker):
         formant_ratio = float(np.interp(pitch_hz, _FORMANT_PITCHES_HZ, _FORMANT_RATIOS))
         engine.set_speed(get_speed(voice) / formant_ratio)
         engine.add_half_tone(get_semitones(_MEI_PITCH_HZ * formant_ratio, pitch_hz))
-        samples = engine.synthesize(pyopenjtalk.make_label(morphemes)) / INT16_FULL_SCALE
+        samples = engine.synthesize(labels) / INT16_FULL_SCALE
+        if not np.abs(samples).max() < _MAX_STABLE_AMPLITUDE:
+            return self._synthesize_halves(segment, voice)
         speech = Waveform(samples.astype(np.float32), engine.get_sampling_frequency())
         return resample_waveform(speech, SPEECH_SAMPLE_RATE, speed=formant_ratio).samples
+
+    def _synthesize_halves(self, segment: str, voice: VoiceFeatures | None) -> Samples:
+        middle_index = len(segment) // 2
+        if middle_index == 0:
+            return np.empty(0, np.float32)
+        halves = segment[:middle_index], segment[middle_index:]
+        return np.concatenate([self._synthesize_segment(half, voice) for half in halves])
