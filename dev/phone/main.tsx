@@ -3,6 +3,7 @@ import './colorScheme';
 import {createRoot} from 'react-dom/client';
 import App from '../../App';
 import {createPreviewServices} from './services';
+import './textInputState';
 import './phone.css';
 
 createRoot(document.getElementById('root')!).render(
