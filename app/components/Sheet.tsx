@@ -20,6 +20,8 @@ import {Row} from './Row';
 interface SheetProps {
   title: string;
   closeLabel: string;
+  /** Called when the sheet has reached its open position. */
+  onOpened?(): void;
   /** Called after the closing animation; the parent then unmounts the sheet. */
   onClosed(): void;
   /** Receives the function that starts the closing animation. */
@@ -47,6 +49,7 @@ function SheetHandle() {
 export function Sheet({
   title,
   closeLabel,
+  onOpened,
   onClosed,
   children,
   isDismissible = true,
@@ -100,6 +103,7 @@ export function Sheet({
         }
         keyboardBlurBehavior="restore"
         topInset={isRotated ? 4 : insets.top}
+        onChange={index => index === 0 && onOpened?.()}
         onClose={onClosed}>
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
@@ -122,6 +126,13 @@ export function Sheet({
           {children(closeSheet)}
         </BottomSheetScrollView>
       </BottomSheet>
+      {/* Keeps scrolled content clear of the system bar. */}
+      <View
+        style={[
+          styles.insetCover,
+          {height: bottomInset, backgroundColor: colors.base},
+        ]}
+      />
     </View>
   );
 }
@@ -141,6 +152,7 @@ const styles = StyleSheet.create({
     opacity: 0.4,
   },
   content: {paddingHorizontal: PAGE_PADDING},
+  insetCover: {position: 'absolute', right: 0, bottom: 0, left: 0},
   title: {flex: 1},
   close: {marginHorizontal: -10},
 });

@@ -5,5 +5,7 @@ export const LOCALE_LOADERS: Record<
   string,
   () => Promise<{default: ResourceKey}>
 > = {
+  ar: () => import('./locales/ar.json'),
   en: () => import('./locales/en.json'),
+  th: () => import('./locales/th.json'),
 };

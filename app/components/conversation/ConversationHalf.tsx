@@ -51,7 +51,7 @@ export function ConversationHalf({overlay}: {overlay: Overlay | null}) {
           fillStyle,
         ]}
       />
-      <View style={styles.transcript}>
+      <View style={styles.body}>
         <View
           aria-hidden={isRecording}
           style={[styles.transcript, isRecording && styles.hidden]}>
@@ -77,6 +77,7 @@ export function ConversationHalf({overlay}: {overlay: Overlay | null}) {
 
 const styles = StyleSheet.create({
   half: {flexGrow: 1, flexShrink: 1, overflow: 'hidden'},
+  body: {flex: 1, marginBottom: 8},
   transcript: {flex: 1},
   hidden: {opacity: 0},
   banner: {marginHorizontal: HALF_PADDING, marginBottom: 8},

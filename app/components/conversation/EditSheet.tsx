@@ -1,5 +1,6 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import type {ComponentRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RADII} from '../../context/theme';
 import {useTheme} from '../../context/ThemeContext';
@@ -30,6 +31,7 @@ export function EditSheet({turnId}: {turnId: string | null}) {
   );
   const [initialText] = useState(turn?.originalText ?? '');
   const [text, setText] = useState(initialText);
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
   const [wasRefused, setWasRefused] = useState(false);
 
   const speakerSide = turn?.side ?? side;
@@ -54,6 +56,7 @@ export function EditSheet({turnId}: {turnId: string | null}) {
       title={title}
       closeLabel={t('close')}
       isDismissible={text === initialText}
+      onOpened={() => inputRef.current?.focus()}
       onClosed={() => setOverlay(null)}>
       {closeSheet => (
         <View style={styles.content}>
@@ -70,7 +73,7 @@ export function EditSheet({turnId}: {turnId: string | null}) {
             {getNativeTitle(textLanguage)}
           </AppText>
           <BottomSheetTextInput
-            autoFocus
+            ref={inputRef}
             multiline
             aria-label={title}
             maxFontSizeMultiplier={2}

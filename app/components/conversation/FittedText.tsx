@@ -24,7 +24,7 @@ function getLongestWordLength(text: string): number {
 export function FittedText({text}: {text: string}) {
   const {language} = useHalf();
   const lineWidth = useWindowDimensions().width - 2 * PADDING;
-  const [viewHeight, setViewHeight] = useState(0);
+  const [viewHeight, setViewHeight] = useState(Infinity);
   const [heightLimitedSize, setHeightLimitedSize] = useState(MAX_FONT_SIZE);
 
   const widthLimitedSize =
@@ -40,19 +40,19 @@ export function FittedText({text}: {text: string}) {
       tabIndex={0}
       contentContainerStyle={styles.content}
       onLayout={({nativeEvent}) => setViewHeight(nativeEvent.layout.height)}>
-      {viewHeight > 0 && (
-        <AppText
-          variant="display"
-          maxFontSizeMultiplier={fontSize === MIN_FONT_SIZE ? 2 : 1}
-          onLayout={({nativeEvent}) => {
-            if (nativeEvent.layout.height > viewHeight - 2 * PADDING) {
-              setHeightLimitedSize(fontSize - FONT_SIZE_STEP);
-            }
-          }}
-          style={{fontSize, lineHeight}}>
-          {text}
-        </AppText>
-      )}
+      <AppText
+        // A new key measures the text again once the view's height is known.
+        key={viewHeight}
+        variant="display"
+        maxFontSizeMultiplier={fontSize === MIN_FONT_SIZE ? 2 : 1}
+        onLayout={({nativeEvent}) => {
+          if (nativeEvent.layout.height > viewHeight - 2 * PADDING) {
+            setHeightLimitedSize(fontSize - FONT_SIZE_STEP);
+          }
+        }}
+        style={{fontSize, lineHeight}}>
+        {text}
+      </AppText>
     </ScrollView>
   );
 }

@@ -6,7 +6,6 @@ import {HALF_PADDING} from './layout';
 import {TurnRow} from './TurnRow';
 import {useFollowNewestTurn} from './useFollowNewestTurn';
 
-const BOTTOM_PADDING = 10;
 /** In list heights. A half's list is short, so this is about 25 rows. */
 const RENDER_WINDOW_SIZE = 11;
 
@@ -20,10 +19,8 @@ export const TurnList = memo(function TurnListView({
   turnIds: string[];
 }) {
   const newestTurnId = turnIds[turnIds.length - 1];
-  const {listRef, listProps, newestTurnHandlers} = useFollowNewestTurn(
-    newestTurnId,
-    BOTTOM_PADDING,
-  );
+  const {listRef, listProps, newestTurnHandlers} =
+    useFollowNewestTurn(newestTurnId);
 
   const renderTurn = useCallback(
     ({item: turnId}: ListRenderItemInfo<string>) =>
@@ -56,6 +53,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'flex-end',
     paddingHorizontal: HALF_PADDING,
-    paddingBottom: BOTTOM_PADDING,
   },
 });

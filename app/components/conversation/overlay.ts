@@ -8,7 +8,7 @@ export type Overlay =
   | {type: 'fullScreen'; turnId: string}
   | {type: 'menu'; turnId: string};
 
-/** Each person can have one overlay open, so both can answer the consent question at once. */
+/** Each person has their own, so the owner can use a menu while the partner reads a sheet. */
 export type Overlays = Record<Side, Overlay | null>;
 
 export const NO_OVERLAYS: Overlays = {A: null, B: null};

@@ -20,10 +20,7 @@ export interface NewestTurnLayoutHandlers {
  * text if that turn is taller than the list. A reader who scrolls back stays
  * there until `newestTurnId` changes.
  */
-export function useFollowNewestTurn(
-  newestTurnId: string,
-  bottomPadding: number,
-) {
+export function useFollowNewestTurn(newestTurnId: string) {
   const listRef = useRef<FlatList<string>>(null);
 
   const handlers = useMemo(() => {
@@ -37,8 +34,7 @@ export function useFollowNewestTurn(
     let isFollowing = true;
 
     function getDistanceFromEnd(): number {
-      const heightFromText =
-        layout.rowHeight - layout.largeTextY + bottomPadding + TEXT_MARGIN;
+      const heightFromText = layout.rowHeight - layout.largeTextY + TEXT_MARGIN;
       return Math.max(0, heightFromText - layout.listHeight);
     }
 
@@ -89,7 +85,7 @@ export function useFollowNewestTurn(
           updateLayout({largeTextY: nativeEvent.layout.y}),
       } satisfies NewestTurnLayoutHandlers,
     };
-  }, [bottomPadding]);
+  }, []);
 
   useEffect(() => handlers.resumeFollowing(), [handlers, newestTurnId]);
 
