@@ -8,3 +8,12 @@ export interface LanguageOption {
   isRightToLeft: boolean;
   ttsSupported: boolean;
 }
+
+/** What the server's engines can do with one language. */
+export interface LanguageSupport {
+  canTranscribe: boolean;
+  canTranslate: boolean;
+  canSpeak: boolean;
+  /** Speech in this language is often recognized incorrectly. */
+  isExperimental: boolean;
+}
