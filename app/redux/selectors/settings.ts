@@ -1,0 +1,3 @@
+import type {RootState} from '../store';
+
+export const selectSettings = (state: RootState) => state.settings;
