@@ -8,3 +8,13 @@ jest.mock(
 
 setUpTests();
 configure({asyncUtilTimeout: 10_000});
+
+// @gorhom/bottom-sheet causes both warnings, whatever the app does.
+const IGNORED_WARNINGS =
+  /Dependencies should only be used on the web|find the scrollable node handle/;
+const printWarning = console.warn;
+console.warn = (...parts) => {
+  if (!IGNORED_WARNINGS.test(String(parts[0]))) {
+    printWarning(...parts);
+  }
+};

@@ -40,9 +40,13 @@ export function HalfBanner({style}: {style?: StyleProp<ViewStyle>}) {
   const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>();
   const dispatch = useAppDispatch();
   const {side, t} = useHalf();
-  const status = useAppSelector(
-    state => selectNotice(state, side) ?? selectSpeakState(state, side),
-  );
+  const notice = useAppSelector(state => selectNotice(state, side));
+  const speakState = useAppSelector(state => selectSpeakState(state, side));
+  // A low balance matters less than whatever prevents speaking.
+  const status =
+    notice === 'lowBalance' && hasBanner(speakState)
+      ? speakState
+      : (notice ?? speakState);
   const isOwner = side === 'A';
   if (!hasBanner(status) || (status === 'microphoneDenied' && !isOwner)) {
     return null;
