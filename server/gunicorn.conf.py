@@ -1,6 +1,11 @@
 """gunicorn's settings. WEB_CONCURRENCY sets the number of worker processes (default 1)."""
 
+import signal
+import threading
+from types import FrameType
+
 from gunicorn.arbiter import Arbiter
+from gunicorn.workers.base import Worker
 
 from tablemate.config import MAX_REQUEST_LINE_BYTES, Settings, read_settings
 
@@ -27,8 +32,24 @@ keepalive = 75
 secure_scheme_headers: dict[str, str] = {}
 # Forked workers would share one Socket.IO host ID and drop each other's events.
 preload_app = False
+# Every gunicorn of one user would share the same control socket path.
+control_socket_disable = True
 
 
 def on_starting(arbiter: Arbiter) -> None:
     if arbiter.cfg.workers > 1 and not settings.redis_url:
         raise SystemExit("Set REDIS_URL: several workers share events and rate limits through it.")
+
+
+def post_worker_init(worker: Worker) -> None:
+    """Close the sockets on SIGTERM. An open one would delay the exit by `graceful_timeout`."""
+
+    def handle_sigterm(signal_number: int, frame: FrameType | None) -> None:
+        worker.handle_exit(signal_number, frame)
+        engineio_server = worker.wsgi.extensions["socketio"].server.eio
+        for session_id in list(engineio_server.sockets):
+            threading.Thread(
+                target=engineio_server.disconnect, args=[session_id], daemon=True
+            ).start()
+
+    signal.signal(signal.SIGTERM, handle_sigterm)

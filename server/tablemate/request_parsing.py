@@ -1,4 +1,4 @@
-"""Where reading a request body differs from Flask's defaults."""
+"""Where reading uploads and JSON differs from Flask's defaults."""
 
 from io import BytesIO
 from typing import IO, Any, NoReturn
@@ -31,6 +31,8 @@ class ApiRequest(Request):
 
 
 class ApiJsonProvider(DefaultJSONProvider):
+    ensure_ascii = False
+
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         try:
             return super().loads(s, **kwargs)

@@ -8,7 +8,7 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 from tablemate.turns.fields import MAX_AUDIO_BYTES
 from test.api_client import VOICE_FEATURES, get_error
 from test.deployment.servers import BLOCKING_LANGUAGE
-from test.turns.test_speech import create_random_text
+from test.random_text import create_random_text
 from test.waiting import wait_until
 
 

@@ -5,7 +5,8 @@ import sys
 import pytest
 
 from test.api_client import get_error
-from test.deployment.servers import SERVER_DIRECTORY
+from test.deployment.servers import BLOCKING_LANGUAGE, SERVER_DIRECTORY
+from test.waiting import wait_until
 
 
 def run_module(*arguments, **environment):
@@ -55,3 +56,19 @@ def test_migrations_without_a_database_url_name_it():
 
 def test_model_command_needs_no_settings():
     assert "LANGUAGE" in run_module("flask", "models", "download", "--help").stdout
+
+
+def test_sigterm_closes_sockets_and_finishes_the_running_turn(
+    start_server, connect_socket, executor, install_id
+):
+    server = start_server()
+    socket = connect_socket(server, install_id)
+    turn = executor.submit(server.create_client().post_turn, targetLanguage=BLOCKING_LANGUAGE)
+    server.wait_for_blocked_calls(1)
+
+    server.process.terminate()
+    wait_until(lambda: not socket.connected)
+    server.release_blocked_calls()
+
+    assert turn.result().status_code == 200
+    assert server.process.wait() == 0
