@@ -1,4 +1,4 @@
-import type {Api, TurnRequest} from '../../app/services/api';
+import type {Api} from '../../app/services/api';
 import type {EntitlementBody, Schemas} from '../../app/types/api';
 import type {LanguageSupport} from '../../app/types/language';
 import {LANGUAGES} from '../../app/utils/languages';
@@ -42,7 +42,7 @@ function billSeconds(server: FakeServer, seconds: number): number {
   return billedSeconds;
 }
 
-export function createFakeApi(getAudioSeconds: (audio: unknown) => number) {
+export function createFakeApi(getAudioSeconds: () => number) {
   const server: FakeServer = {
     entitlement: buildEntitlement(),
     otherEntitlements: {},
@@ -52,12 +52,9 @@ export function createFakeApi(getAudioSeconds: (audio: unknown) => number) {
 
   const submitTurn: Api['submitTurn'] = async (
     _installId,
-    {audio, matchVoice, voiceFeatures}: TurnRequest,
+    {matchVoice, voiceFeatures},
   ) => {
-    const billedSeconds = billSeconds(
-      server,
-      Math.ceil(getAudioSeconds(audio)),
-    );
+    const billedSeconds = billSeconds(server, Math.ceil(getAudioSeconds()));
     if (billedSeconds === 0) {
       return {ok: false, problem: 'outOfMinutes'};
     }

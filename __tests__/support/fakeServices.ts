@@ -115,10 +115,7 @@ function createFakeDevice(): Device {
 /** Every method is a Jest mock with working default behaviour. */
 export function createFakeServices() {
   const recorder = mockMethods(createFakeRecorder());
-  const {api, server} = createFakeApi(
-    audio =>
-      recorder.files.get((audio as {uri: string}).uri)?.durationSeconds ?? 0,
-  );
+  const {api, server} = createFakeApi(() => recorder.durationSeconds);
   const services = {
     api: mockMethods(api),
     device: mockMethods(createFakeDevice()),

@@ -1,4 +1,4 @@
-/** Named timers. They measure elapsed time, so a clock change does not affect them. */
+/** Named timers that can be cancelled one by one or all together. */
 export interface Timers {
   /**
    * Resolves with true after `delayMs`, or with false once the timer is

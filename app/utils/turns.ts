@@ -18,11 +18,12 @@ export function getTextForSide(turn: Turn, side: Side): string {
 export function toSavedTurns(turns: Array<Turn | undefined>): SavedTurn[] {
   return turns
     .filter((turn): turn is Turn => Boolean(turn?.originalText))
-    .map(turn =>
-      isTurnPending(turn)
-        ? {...turn, status: 'failed', failure: 'interrupted'}
-        : turn,
-    );
+    .map(turn => {
+      if (isTurnPending(turn)) {
+        return {...turn, status: 'failed', failure: 'interrupted'};
+      }
+      return turn.status === 'done' ? {...turn, backTranslation: null} : turn;
+    });
 }
 
 /** `turns` must not be empty. */

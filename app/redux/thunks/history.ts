@@ -1,7 +1,7 @@
-import {subHours} from 'date-fns/subHours';
 import {TURNS_PER_PAGE} from '../../services/persistence';
 import type {Transcript} from '../../types/history';
 import type {SaveResult} from '../../types/settings';
+import {findExpiredSummaries} from '../../utils/retention';
 import {summarizeConversation, toSavedTurns} from '../../utils/turns';
 import {selectOpenSession} from '../selectors/conversation';
 import {selectHistorySummary} from '../selectors/history';
@@ -102,12 +102,14 @@ export const deleteAllConversations =
 export const deleteExpiredConversations =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const state = getState();
-    // Unlike calendar days, hours do not depend on the time zone.
-    const cutoff = subHours(Date.now(), 24 * state.settings.retentionDays);
-    const openSessionId = selectOpenSession(state)?.id;
-    const expiredIds = state.history
-      .filter(({id, endedAt}) => endedAt < +cutoff && id !== openSessionId)
-      .map(({id}) => id);
+    const {history, settings} = state;
+    const expiredIds = findExpiredSummaries(
+      history,
+      settings.retentionDays,
+      Date.now(),
+    )
+      .map(({id}) => id)
+      .filter(id => id !== selectOpenSession(state)?.id);
     if (expiredIds.length > 0) {
       await dispatch(deleteConversations(expiredIds));
     }

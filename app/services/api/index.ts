@@ -65,7 +65,13 @@ function createConfig(
 }
 
 export function createApi({baseUrl}: {baseUrl: string}): Api {
-  const client = axios.create({baseURL: baseUrl, timeout: DEFAULT_TIMEOUT_MS});
+  const client = axios.create({
+    baseURL: baseUrl,
+    timeout: DEFAULT_TIMEOUT_MS,
+    // A body that is not JSON is a failure, even with a successful status.
+    responseType: 'json',
+    transitional: {silentJSONParsing: false},
+  });
 
   return {
     submitTurn: (installId, {audio, voiceFeatures, ...fields}) =>

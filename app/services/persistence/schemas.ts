@@ -81,7 +81,7 @@ export const transcriptPageSchema = z.array(
       pronunciation: z.string().nullable(),
       warnings: z.array(z.enum(['numberMismatch', 'formalityIgnored'])),
       // A back translation is a check during the conversation; it is not kept.
-      backTranslation: z.null().catch(null),
+      backTranslation: z.null(),
     }),
     turnFields.extend({
       status: z.literal('failed'),
