@@ -7,6 +7,7 @@ import {
 } from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
+import axios from 'axios';
 import {createApi, type Api, type TurnRequest} from '../../app/services/api';
 import {
   buildEntitlement,
@@ -107,6 +108,22 @@ describe('requests', () => {
 });
 
 describe('failures', () => {
+  test('a turn times out only after the 45 s deadline of the server', async () => {
+    const adapter = jest
+      .fn()
+      .mockRejectedValue(new axios.AxiosError('timeout', 'ECONNABORTED'));
+    const defaultAdapter = axios.defaults.adapter;
+    axios.defaults.adapter = adapter;
+    const timingOutApi = createApi({baseUrl: 'https://api.test'});
+    axios.defaults.adapter = defaultAdapter;
+
+    expect(await timingOutApi.submitTurn(INSTALL_ID, TURN)).toEqual({
+      ok: false,
+      problem: 'network',
+    });
+    expect(adapter.mock.calls[0][0].timeout).toBeGreaterThan(45_000);
+  });
+
   test.each([
     [402, {code: 'outOfMinutes'}, 'outOfMinutes'],
     [422, {code: 'languageUnavailable'}, 'languageUnavailable'],
