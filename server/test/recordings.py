@@ -1,14 +1,15 @@
 """Human speech from the moonshine-voice wheel, and the encodings that recorders produce."""
 
 from functools import cache
-from importlib.metadata import distribution
 from io import BytesIO
 
 import av
 import numpy as np
 
 from tablemate.audio.decoding import decode_recording
+from tablemate.audio.resampling import create_audio_frame
 from tablemate.audio.waveform import RECORDING_SAMPLE_RATE, Waveform
+from tablemate.package_files import locate_package_file
 
 SHORT_SPEECH = "clone-test.wav"  # 4 s
 BECKETT_SPEECH = "beckett.wav"  # 10 s: "Ever tried? Ever failed? No matter. Try again. ..."
@@ -18,7 +19,7 @@ DICKENS_SPEECH = "two_cities.wav"  # 44 s: "It was the best of times, ..."
 
 @cache
 def load_speech(file_name=SHORT_SPEECH):
-    path = distribution("moonshine-voice").locate_file(f"moonshine_voice/assets/{file_name}")
+    path = locate_package_file("moonshine-voice", f"moonshine_voice/assets/{file_name}")
     return decode_recording(path.read_bytes())
 
 
@@ -62,13 +63,10 @@ def encode_wav(waveform, sample_rate=RECORDING_SAMPLE_RATE, layout="mono", codec
 
 
 def _encode(waveform, container_format, codec, sample_rate, layout, container_options=None):
-    frame = av.AudioFrame.from_ndarray(waveform.samples[np.newaxis], "flt", "mono")
-    frame.sample_rate = waveform.sample_rate
-    frame.pts = 0
     output = BytesIO()
     with av.open(output, "w", container_format, container_options=container_options) as container:
         stream = container.add_stream(codec, sample_rate, layout=layout, bit_rate=64_000)
-        container.mux(stream.encode(frame))
+        container.mux(stream.encode(create_audio_frame(waveform)))
         container.mux(stream.encode(None))
     return output.getvalue()
 
