@@ -17,6 +17,8 @@ _BAND_COUNT = 20
 
 _DYNAMIC_RANGE_DB = 60
 _EQUALIZER_TAP_COUNT = 257
+# The first coefficient is the spectral tilt. A much darker voice has muffled consonants.
+_MAX_TILT_INCREASE = 4
 
 
 def _convert_to_band_index(frequencies_hz: ArrayLike) -> NDArray[np.float64]:
@@ -51,7 +53,9 @@ def equalize_timbre(
     speech: Waveform, source_timbre: list[float], target_timbre: list[float]
 ) -> Waveform:
     """Filter `speech` from `source_timbre` towards `target_timbre`, within the gain limit."""
-    band_gains_db = (np.subtract(target_timbre, source_timbre) * _LIFTER) @ _DCT_MATRIX
+    difference = np.subtract(target_timbre, source_timbre) * _LIFTER
+    difference[0] = min(difference[0], _MAX_TILT_INCREASE)
+    band_gains_db = difference @ _DCT_MATRIX
     band_gains_db = band_gains_db.clip(-MAX_EQUALIZER_GAIN_DB, MAX_EQUALIZER_GAIN_DB)
     frequencies_hz = np.fft.rfftfreq(_EQUALIZER_TAP_COUNT, 1 / speech.sample_rate)
     # Above the measured bands are the fricatives, which keep their level.

@@ -12,25 +12,26 @@ from tablemate.engines.synthesis.process_pool import Command, ProcessPool
 from tablemate.languages import Language
 from tablemate.text.spoken_numbers import rewrite_numbers
 
-_DEFAULT_WORDS_PER_MINUTE = 175
+# Slower than the standard voice's 175, which makes up for the intelligibility that matching costs.
+_MATCHED_WORDS_PER_MINUTE = 160
 _MAX_OUTPUT_BYTES = MAX_SPEECH_SECONDS * SPEECH_SAMPLE_RATE * 2
 
 # The median pitch in Hz that each variant has at each of the pitch settings.
 _PITCH_SETTINGS = (0, 25, 50, 75, 99)
 _LOW_VARIANT, _HIGH_VARIANT = "", "+f2"
 _VARIANT_PITCHES_HZ = {
-    _LOW_VARIANT: (74, 87, 107, 136, 174),
-    _HIGH_VARIANT: (142, 168, 203, 258, 333),
+    _LOW_VARIANT: (71, 83, 103, 132, 169),
+    _HIGH_VARIANT: (135, 162, 197, 250, 323),
 }
 _HIGH_VARIANT_MIN_PITCH_HZ = 160
 # Tones, or a base pitch of their own, move these voices too far for the later pitch correction.
 _PITCH_RATIOS = {
-    ("mi", _LOW_VARIANT): 1.18,
-    ("vi", _HIGH_VARIANT): 0.77,
-    ("yue", _HIGH_VARIANT): 0.81,
-    ("yue", _LOW_VARIANT): 0.81,
-    ("zh", _HIGH_VARIANT): 0.85,
-    ("zh", _LOW_VARIANT): 0.85,
+    ("mi", _LOW_VARIANT): 1.22,
+    ("vi", _HIGH_VARIANT): 0.8,
+    ("yue", _HIGH_VARIANT): 0.84,
+    ("yue", _LOW_VARIANT): 0.84,
+    ("zh", _HIGH_VARIANT): 0.88,
+    ("zh", _LOW_VARIANT): 0.88,
 }
 
 # espeak-ng reads text between "[[" and "]]" as phoneme codes, and spells out a Ukrainian word that
@@ -81,5 +82,5 @@ def _select_prosody(voice: VoiceFeatures, language: Language) -> tuple[str, str]
     pitch = np.interp(pitch_hz, _VARIANT_PITCHES_HZ[variant], _PITCH_SETTINGS)
     # The default range is 50. A much narrower one would erase the tones of a tonal language.
     pitch_range = np.interp(voice.pitch_spread_semitones, (1.5, 3.5, 6.5), (42, 50, 60))
-    words_per_minute = _DEFAULT_WORDS_PER_MINUTE * get_speed(voice)
+    words_per_minute = _MATCHED_WORDS_PER_MINUTE * get_speed(voice)
     return variant, f"\x01{pitch:.0f}P\x01{pitch_range:.0f}R\x01{words_per_minute:.0f}S "
