@@ -3,6 +3,7 @@ import './colorScheme';
 import {createRoot} from 'react-dom/client';
 import App from '../../App';
 import {createPreviewServices} from './services';
+import './clippedViews';
 import './textInputState';
 import './phone.css';
 
