@@ -16,7 +16,7 @@ type PageProps = PropsWithChildren<{
   shouldAvoidKeyboard?: boolean;
 }>;
 
-/** The frame of the owner's screens. It keeps the content clear of the system bars. */
+/** The frame of the owner's screens. Without a footer, the content extends under the home bar. */
 export function Page({
   header,
   footer,
@@ -29,7 +29,7 @@ export function Page({
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: header ? 0 : insets.top,
-    paddingBottom: insets.bottom,
+    paddingBottom: footer ? insets.bottom : 0,
   };
 
   return (
@@ -58,6 +58,7 @@ export function PageContent({ref, style, children}: PageContentProps) {
     <ScrollView
       ref={ref}
       tabIndex={0}
+      persistentScrollbar
       contentContainerStyle={[styles.content, style]}>
       {children}
     </ScrollView>

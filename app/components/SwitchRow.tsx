@@ -1,6 +1,5 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {Switch} from 'react-native-paper';
-import {useTheme} from '../context/ThemeContext';
 import {CardRow} from './CardRow';
 import type {CardRowProps} from './CardRow';
 import {Row} from './Row';
@@ -15,7 +14,6 @@ interface SwitchRowProps extends Pick<
 
 /** A card row with a switch. Its text is part of the touch target. */
 export function SwitchRow({isOn, onChange, ...rowProps}: SwitchRowProps) {
-  const {colors} = useTheme();
   return (
     <Row style={styles.row}>
       <Pressable
@@ -30,10 +28,6 @@ export function SwitchRow({isOn, onChange, ...rowProps}: SwitchRowProps) {
         value={isOn}
         onValueChange={onChange}
         hitSlop={14}
-        color={colors.onFill}
-        thumbColor={colors.onFill}
-        trackColor={{true: colors.primary, false: colors.outline}}
-        ios_backgroundColor={colors.outline}
       />
     </Row>
   );
@@ -41,5 +35,5 @@ export function SwitchRow({isOn, onChange, ...rowProps}: SwitchRowProps) {
 
 const styles = StyleSheet.create({
   row: {paddingRight: 16},
-  label: {flex: 1},
+  label: {flex: 1, marginRight: -6},
 });

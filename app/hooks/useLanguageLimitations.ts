@@ -1,6 +1,7 @@
 import type {IconName} from '../components/Icon';
 import {useAppSelector} from '../redux/hooks';
 import {selectLanguageSupport} from '../redux/selectors/languages';
+import type {LanguageSupport} from '../types/language';
 
 const LIMITATION_ICONS = {
   unavailable: 'translate-off',
@@ -11,25 +12,15 @@ const LIMITATION_ICONS = {
 
 type LimitationKind = keyof typeof LIMITATION_ICONS;
 
-export interface LanguageLimitation {
+interface LanguageLimitation {
   kind: LimitationKind;
   icon: IconName;
-  severity: 'warning' | 'error';
 }
 
-/** Returns what the server cannot do, or does poorly, for the option `code`. */
-export function useLanguageLimitations(code: string): LanguageLimitation[] {
-  const support = useAppSelector(state => selectLanguageSupport(state, code));
+function getLimitationKinds(support: LanguageSupport): LimitationKind[] {
   if (!support.canTranslate) {
-    return [
-      {
-        kind: 'unavailable',
-        icon: LIMITATION_ICONS.unavailable,
-        severity: 'error',
-      },
-    ];
+    return ['unavailable'];
   }
-
   const kinds: LimitationKind[] = [];
   if (!support.canTranscribe) {
     kinds.push('mustType');
@@ -39,9 +30,14 @@ export function useLanguageLimitations(code: string): LanguageLimitation[] {
   if (!support.canSpeak) {
     kinds.push('textOnly');
   }
-  return kinds.map(kind => ({
+  return kinds;
+}
+
+/** Returns what the server cannot do, or does poorly, for the option `code`. */
+export function useLanguageLimitations(code: string): LanguageLimitation[] {
+  const support = useAppSelector(state => selectLanguageSupport(state, code));
+  return getLimitationKinds(support).map(kind => ({
     kind,
     icon: LIMITATION_ICONS[kind],
-    severity: 'warning',
   }));
 }

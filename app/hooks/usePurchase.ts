@@ -6,8 +6,7 @@ import {confirmPurchase, startCheckout} from '../redux/thunks/purchases';
 import type {ProductId} from '../types/entitlement';
 import type {CheckoutOutcome} from '../utils/checkout';
 
-export type PurchaseFailure =
-  'cancelled' | 'failed' | 'network' | 'unavailable';
+type PurchaseFailure = 'cancelled' | 'failed' | 'network' | 'unavailable';
 
 export type Purchase =
   | {
@@ -20,11 +19,6 @@ export type Purchase =
         | PurchaseFailure;
     }
   | {status: 'paying'; checkoutUrl: string};
-
-/** A debug build talks to a local server, which has no certificate. */
-function isAllowedCheckoutUrl(url: string): boolean {
-  return __DEV__ || url.startsWith('https://');
-}
 
 /** Follows one purchase from the Buy button to the new entitlement. */
 export function usePurchase() {
@@ -44,13 +38,11 @@ export function usePurchase() {
   async function buyProduct(productId: ProductId): Promise<void> {
     setPurchase({status: 'starting'});
     const checkout = await dispatch(startCheckout(productId));
-    if (checkout.status === 'failed') {
-      setPurchase({status: checkout.reason});
-    } else if (isAllowedCheckoutUrl(checkout.checkoutUrl)) {
-      setPurchase({status: 'paying', checkoutUrl: checkout.checkoutUrl});
-    } else {
-      setPurchase({status: 'unavailable'});
-    }
+    setPurchase(
+      checkout.status === 'ready'
+        ? {status: 'paying', checkoutUrl: checkout.checkoutUrl}
+        : {status: checkout.reason},
+    );
   }
 
   async function awaitConfirmation(): Promise<void> {

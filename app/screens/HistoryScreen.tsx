@@ -53,6 +53,7 @@ export function HistoryScreen({navigation}: ScreenProps<'History'>) {
         !historyEnabled && (
           <Button
             label={t('history.turnOn')}
+            maxFontScale={1.5}
             onPress={() => save(enableHistory())}
           />
         )

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {displayName} from '../../app.json';
 import {AppText} from '../components/AppText';
-import {Banner} from '../components/Banner';
 import {Button} from '../components/Button';
 import {Headline, HEADLINE_MAX_FONT_SCALE} from '../components/Headline';
 import {BalanceCard} from '../components/home/BalanceCard';
@@ -11,6 +10,7 @@ import {LanguageCard} from '../components/home/LanguageCard';
 import {ToneCard} from '../components/home/ToneCard';
 import {Logo} from '../components/Logo';
 import {MicrophoneBanner} from '../components/MicrophoneBanner';
+import {OfflineBanner} from '../components/OfflineBanner';
 import {Page, PageContent} from '../components/Page';
 import {Row} from '../components/Row';
 import type {ScreenProps} from '../navigation/types';
@@ -58,13 +58,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
             message={t('conversation.banner.microphoneDenied')}
           />
         )}
-        {!isOnline && (
-          <Banner
-            severity="warning"
-            icon="wifi-off"
-            message={t('home.offline')}
-          />
-        )}
+        {!isOnline && <OfflineBanner />}
         {hasMicrophone && isOnline && (
           <Headline style={styles.title}>{t('home.title')}</Headline>
         )}

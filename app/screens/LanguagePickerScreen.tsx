@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
+import {BottomInset} from '../components/BottomInset';
 import {CardSegment} from '../components/Card';
 import {EmptyState} from '../components/EmptyState';
 import {Header} from '../components/Header';
@@ -67,6 +68,7 @@ export function LanguagePickerScreen({
           keyboardShouldPersistTaps="handled"
           stickySectionHeadersEnabled={false}
           contentContainerStyle={styles.list}
+          ListFooterComponent={BottomInset}
           renderSectionHeader={({section}) =>
             section.title ? (
               <SectionTitle

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {ScrollView} from 'react-native';
 import {AppText} from '../components/AppText';
+import {BottomInset} from '../components/BottomInset';
 import {Button} from '../components/Button';
 import {Footnote} from '../components/Footnote';
 import {Header} from '../components/Header';
@@ -81,13 +82,15 @@ export function PlansScreen() {
     <Page
       header={<Header title={t('plans.title')} />}
       footer={
-        <>
-          <PurchaseBanner
-            status={purchase.status}
-            onCheckAgain={awaitConfirmation}
-          />
-          {buyButton}
-        </>
+        product && (
+          <>
+            <PurchaseBanner
+              status={purchase.status}
+              onCheckAgain={awaitConfirmation}
+            />
+            {buyButton}
+          </>
+        )
       }
       sheet={
         purchase.status === 'paying' && (
@@ -108,8 +111,10 @@ export function PlansScreen() {
           style={styles.terms}>
           {t('plans.terms')}
         </AppText>
-        {product && (
+        {product ? (
           <Footnote icon="lock-outline" text={t('plans.secureNote')} />
+        ) : (
+          <BottomInset />
         )}
       </PageContent>
     </Page>

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../components/AppText';
+import {BottomInset} from '../components/BottomInset';
 import {Card} from '../components/Card';
 import {CardRow} from '../components/CardRow';
 import {DisclaimerCard} from '../components/DisclaimerCard';
@@ -61,6 +62,7 @@ export function SettingsScreen() {
         <AppText variant="caption" color={colors.textSecondary}>
           {t('settings.credits')}
         </AppText>
+        <BottomInset />
       </PageContent>
     </Page>
   );

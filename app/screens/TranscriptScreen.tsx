@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../components/EmptyState';
 import {Header} from '../components/Header';
@@ -7,6 +8,7 @@ import {useHistoryDeletion} from '../hooks/useHistoryDeletion';
 import type {ScreenProps} from '../navigation/types';
 import {useAppSelector} from '../redux/hooks';
 import {selectHistorySummary} from '../redux/selectors/history';
+import type {ConversationSummary} from '../types/history';
 
 export function TranscriptScreen({
   navigation,
@@ -15,11 +17,16 @@ export function TranscriptScreen({
   const {sessionId} = route.params;
   const {t} = useTranslation();
   const {deleteOne} = useHistoryDeletion();
-  const summary = useAppSelector(state =>
+  const storedSummary = useAppSelector(state =>
     selectHistorySummary(state, sessionId),
   );
 
+  // Keeps a deleted conversation on display while the screen slides out.
+  const [deletedSummary, setDeletedSummary] = useState<ConversationSummary>();
+  const summary = storedSummary ?? deletedSummary;
+
   function deleteTranscript() {
+    setDeletedSummary(summary);
     navigation.goBack();
     deleteOne(sessionId);
   }

@@ -19,6 +19,7 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’ʻ.]/g;
 const WORD_SEPARATORS = /[\s(),、・·-]+/;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const KATAKANA_OFFSET = 0x60;
+const MATCH_RANKS = [0, 1, 2];
 
 /** Region names that people type and that differ from the displayed ones. */
 const REGION_ALIASES: Partial<Record<string, string>> = {
@@ -43,17 +44,31 @@ function getSearchWords(text: string): string[] {
     .filter(word => word !== '');
 }
 
-function getSearchableText(language: LanguageOption, locale: string): string {
-  const {languageName, regionName} = getLanguageNames(language, locale);
-  const names = [
-    languageName,
-    regionName,
-    language.nativeName,
-    language.languageName,
-    language.regionName,
-    REGION_ALIASES[language.code],
-  ];
-  return getSearchWords(names.join(' ')).join(' ');
+/**
+ * Returns 0 if `queryWords` begin with a name of the language, 1 if they begin
+ * with a name of its region, 2 for any other match and null for no match.
+ */
+function getMatchRank(
+  language: LanguageOption,
+  queryWords: string[],
+  locale: string,
+): number | null {
+  const localized = getLanguageNames(language, locale);
+  const wordLists = [
+    [localized.languageName, language.languageName, language.nativeName],
+    [localized.regionName, language.regionName, REGION_ALIASES[language.code]],
+  ].map(names => getSearchWords(names.join(' ')));
+
+  const words = wordLists.flat();
+  if (
+    !queryWords.every(queryWord => words.some(word => word.includes(queryWord)))
+  ) {
+    return null;
+  }
+  const listIndex = wordLists.findIndex(list =>
+    list.some(word => word.startsWith(queryWords[0])),
+  );
+  return listIndex === -1 ? wordLists.length : listIndex;
 }
 
 /** Returns all options in the alphabetical order of their names in `locale`. */
@@ -69,27 +84,19 @@ export function sortLanguages(locale: string): LanguageOption[] {
   });
 }
 
-/**
- * Returns the `languages` whose names contain every word of `query`. Options
- * with a name that starts with the first word come first, so that "man" lists
- * Mandarin before German.
- */
+/** Returns the `languages` whose names contain every word of `query`, best matches first. */
 export function searchLanguages(
   languages: LanguageOption[],
   query: string,
   locale: string,
 ): LanguageOption[] {
   const queryWords = getSearchWords(query);
-  const prefixMatches: LanguageOption[] = [];
-  const otherMatches: LanguageOption[] = [];
-  for (const language of languages) {
-    const text = getSearchableText(language, locale);
-    if (queryWords.every(word => text.includes(word))) {
-      const isPrefixMatch = ` ${text}`.includes(` ${queryWords[0]}`);
-      (isPrefixMatch ? prefixMatches : otherMatches).push(language);
-    }
-  }
-  return [...prefixMatches, ...otherMatches];
+  const ranks = languages.map(language =>
+    getMatchRank(language, queryWords, locale),
+  );
+  return MATCH_RANKS.flatMap(rank =>
+    languages.filter((_, index) => ranks[index] === rank),
+  );
 }
 
 /** Collects the regional options of each language, keeping the order of `languages`. */

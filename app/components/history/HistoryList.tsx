@@ -9,6 +9,7 @@ import {selectSettings} from '../../redux/selectors/settings';
 import type {ConversationSummary} from '../../types/history';
 import {groupBy} from '../../utils/groupBy';
 import {Banner} from '../Banner';
+import {BottomInset} from '../BottomInset';
 import {CardSegment} from '../Card';
 import {Footnote} from '../Footnote';
 import {SectionTitle} from '../SectionTitle';
@@ -63,11 +64,14 @@ export function HistoryList({summaries, onOpen}: HistoryListProps) {
         </CardSegment>
       )}
       ListFooterComponent={
-        <Footnote
-          icon="cellphone-lock"
-          text={t('common.keptFor', {count: retentionDays})}
-          style={styles.note}
-        />
+        <>
+          <Footnote
+            icon="cellphone-lock"
+            text={t('common.keptFor', {count: retentionDays})}
+            style={styles.note}
+          />
+          <BottomInset />
+        </>
       }
     />
   );

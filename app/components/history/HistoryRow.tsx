@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {createTint, RADII} from '../../context/theme';
@@ -26,49 +26,51 @@ export const HistoryRow = memo(({summary, onOpen}: HistoryRowProps) => {
   const {formatTimeSpan} = useFormatters();
   const {deleteOne} = useHistoryDeletion();
   const pairName = useLanguagePairName(summary);
-  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
+
   const timeSpan = formatTimeSpan(summary);
   const deleteRow = () => deleteOne(summary.id);
 
   return (
-    <SwipeToDelete onDelete={deleteRow} onOpenChange={setIsSwipedOpen}>
-      <Touchable
-        testID="history-row"
-        aria-label={`${pairName}, ${timeSpan}, ${summary.previewText}`}
-        accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
-        onAccessibilityAction={deleteRow}
-        disabled={isSwipedOpen}
-        onPress={() => onOpen(summary.id)}
-        style={styles.row}>
-        <Row gap={14}>
-          <View
-            style={[
-              styles.avatar,
-              {backgroundColor: createTint(sides.B.accent)},
-            ]}>
-            <AppText
-              variant="heading"
-              color={sides.B.accent}
-              maxFontSizeMultiplier={1}>
-              {getPrimarySubtag(summary.langB).toUpperCase()}
-            </AppText>
-          </View>
-          <View style={styles.text}>
-            <LanguagePair pair={summary} />
-            <AppText
-              variant="detail"
-              color={colors.textSecondary}
-              language={getLanguage(summary.langA)}
-              numberOfLines={1}>
-              {summary.previewText}
-            </AppText>
-            <AppText variant="small" color={colors.textSecondary}>
-              {timeSpan}
-            </AppText>
-          </View>
-          <Icon name="chevron-right" color={colors.textSecondary} />
-        </Row>
-      </Touchable>
+    <SwipeToDelete onDelete={deleteRow}>
+      {isSwipedOpen => (
+        <Touchable
+          testID="history-row"
+          aria-label={`${pairName}, ${timeSpan}, ${summary.previewText}`}
+          accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
+          onAccessibilityAction={deleteRow}
+          disabled={isSwipedOpen}
+          onPress={() => onOpen(summary.id)}
+          style={styles.row}>
+          <Row gap={14}>
+            <View
+              style={[
+                styles.avatar,
+                {backgroundColor: createTint(sides.B.accent)},
+              ]}>
+              <AppText
+                variant="heading"
+                color={sides.B.accent}
+                maxFontSizeMultiplier={1}>
+                {getPrimarySubtag(summary.langB).toUpperCase()}
+              </AppText>
+            </View>
+            <View style={styles.text}>
+              <LanguagePair pair={summary} />
+              <AppText
+                variant="detail"
+                color={colors.textSecondary}
+                language={getLanguage(summary.langA)}
+                numberOfLines={1}>
+                {summary.previewText}
+              </AppText>
+              <AppText variant="small" color={colors.textSecondary}>
+                {timeSpan}
+              </AppText>
+            </View>
+            <Icon name="chevron-right" color={colors.textSecondary} />
+          </Row>
+        </Touchable>
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,4 +1,5 @@
-import type {PropsWithChildren} from 'react';
+import {useState} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,26 +8,25 @@ import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
 
-type SwipeToDeleteProps = PropsWithChildren<{
+interface SwipeToDeleteProps {
   onDelete(): void;
-  /** Reports true from the start of a swipe until the row has closed again. */
-  onOpenChange(isOpen: boolean): void;
-}>;
+  /** `isOpen` is true from the start of a swipe until the row has closed again. */
+  children(isOpen: boolean): ReactNode;
+}
 
 /** A row that reveals a Delete button when swiped to the left. */
-export function SwipeToDelete({
-  onDelete,
-  onOpenChange,
-  children,
-}: SwipeToDeleteProps) {
+export function SwipeToDelete({onDelete, children}: SwipeToDeleteProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
 
   const renderDeleteButton = () => (
     <Touchable
       aria-label={t('common.delete')}
+      aria-hidden={!isOpen}
+      disabled={!isOpen}
       onPress={onDelete}
-      style={[styles.button, {backgroundColor: colors.error}]}>
+      style={[styles.button, isOpen && {backgroundColor: colors.error}]}>
       <View style={styles.content}>
         <Icon name="trash-can-outline" color={colors.onAccent} size={24} />
         <AppText
@@ -43,10 +43,10 @@ export function SwipeToDelete({
     <Swipeable
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => onOpenChange(true)}
-      onSwipeableClose={() => onOpenChange(false)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
       childrenContainerStyle={{backgroundColor: colors.card}}>
-      {children}
+      {children(isOpen)}
     </Swipeable>
   );
 }

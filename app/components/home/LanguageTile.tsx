@@ -25,6 +25,12 @@ export function LanguageTile({side, code, onPress}: LanguageTileProps) {
   const limitations = useLanguageLimitations(code);
   const {accent, tile} = sides[side];
   const caption = t(`language.side${side}`);
+  // Non-breaking spaces move the region to the next line as a whole.
+  const regionSuffix = optionName
+    .slice(languageName.length)
+    .replace(/(?!^) /g, '\u00A0');
+  const noteColor =
+    limitations[0]?.kind === 'unavailable' ? colors.error : colors.warning;
   const notes = limitations.map(({kind}) => t(`language.note.${kind}`));
 
   return (
@@ -33,7 +39,11 @@ export function LanguageTile({side, code, onPress}: LanguageTileProps) {
       onPress={onPress}
       style={[styles.tile, isDark && styles.unframed, {backgroundColor: tile}]}>
       <Row gap={8}>
-        <View style={styles.text}>
+        <View
+          style={[
+            styles.text,
+            side === 'B' && notes.length > 0 && styles.aboveSwapButton,
+          ]}>
           <AppText variant="chip" color={accent} style={styles.caption}>
             {caption}
           </AppText>
@@ -46,7 +56,7 @@ export function LanguageTile({side, code, onPress}: LanguageTileProps) {
               color={colors.textSecondary}
               maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}
               style={styles.region}>
-              {optionName.slice(languageName.length)}
+              {regionSuffix}
             </AppText>
           </AppText>
           {nativeTitle && (
@@ -57,12 +67,12 @@ export function LanguageTile({side, code, onPress}: LanguageTileProps) {
               {nativeTitle}
             </AppText>
           )}
-          {limitations.map(({kind, icon, severity}, index) => (
+          {limitations.map(({kind, icon}, index) => (
             <Row key={kind} gap={6} style={styles.note}>
-              <Icon name={icon} color={colors[severity]} size={16} />
+              <Icon name={icon} color={noteColor} size={16} />
               <AppText
                 variant="caption"
-                color={colors[severity]}
+                color={noteColor}
                 style={styles.noteText}>
                 {notes[index]}
               </AppText>
@@ -85,6 +95,7 @@ const styles = StyleSheet.create({
   },
   unframed: {borderRadius: RADII.card},
   text: {flex: 1},
+  aboveSwapButton: {paddingBottom: 10},
   caption: {marginBottom: 4},
   region: {fontWeight: '500', lineHeight: undefined},
   note: {marginTop: 4},

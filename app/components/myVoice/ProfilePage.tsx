@@ -32,6 +32,7 @@ export function ProfilePage({createdAt}: {createdAt: number}) {
           color={colors.error}
           icon="trash-can-outline"
           label={t('myVoice.delete')}
+          maxFontScale={1.5}
           onPress={() => setIsConfirming(true)}
         />
       }>

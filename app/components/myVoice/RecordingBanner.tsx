@@ -6,6 +6,7 @@ import {
 } from '../../redux/selectors/status';
 import {Banner} from '../Banner';
 import {MicrophoneBanner} from '../MicrophoneBanner';
+import {OfflineBanner} from '../OfflineBanner';
 
 const FAILURE_KEYS = {
   recorderFailed: 'conversation.banner.recorderFailed',
@@ -27,14 +28,7 @@ export function RecordingBanner({failure}: {failure: RecordingFailure | null}) {
     return <MicrophoneBanner message={t('myVoice.microphoneDenied')} />;
   }
   if (!isOnline) {
-    return (
-      <Banner
-        severity="warning"
-        icon="wifi-off"
-        message={t('common.offline')}
-        maxFontScale={1.5}
-      />
-    );
+    return <OfflineBanner />;
   }
   return (
     failure && (

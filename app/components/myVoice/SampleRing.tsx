@@ -39,9 +39,10 @@ export function SampleRing({capture}: {capture: MyVoiceCapture}) {
     <View role="timer" style={styles.ring}>
       <View aria-hidden style={styles.circles}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
+          <Circle {...circle} r={CENTER} fill={colors.card} />
           <Circle
             {...circle}
-            fill={colors.card}
+            fill="none"
             stroke={createTint(colors.primary, 0.2)}
           />
           {seconds > 0 && (

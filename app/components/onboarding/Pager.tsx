@@ -47,11 +47,12 @@ export function Pager({index, onIndexChange, children}: PagerProps) {
       showsHorizontalScrollIndicator={false}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       onScroll={handleScroll}
-      style={width === 0 && styles.unmeasured}>
+      style={[styles.pager, width === 0 && styles.unmeasured]}>
       {Children.map(children, (child, childIndex) => (
         <ScrollView
           aria-hidden={childIndex !== index}
           tabIndex={childIndex === index ? 0 : -1}
+          persistentScrollbar
           style={{width}}
           contentContainerStyle={styles.page}>
           {child}
@@ -62,6 +63,7 @@ export function Pager({index, onIndexChange, children}: PagerProps) {
 }
 
 const styles = StyleSheet.create({
+  pager: {flex: 1},
   unmeasured: {opacity: 0},
   page: {
     flexGrow: 1,

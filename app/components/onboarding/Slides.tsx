@@ -90,7 +90,7 @@ export function SpeakingSlide() {
         <CardDivider />
         <CardRow
           isParagraph
-          icon="gesture-tap-hold"
+          icon="radio-handheld"
           color={color}
           title={t('inputMode.hold')}
           subtitle={t('inputMode.holdNote')}

@@ -47,10 +47,10 @@ export function LanguageRow({
           color: colors.textSecondary,
         },
       ]
-    : limitations.map(({kind, icon, severity}) => ({
+    : limitations.map(({kind, icon}) => ({
         label: t(`language.badge.${kind}`),
         icon,
-        color: colors[severity],
+        color: kind === 'unavailable' ? colors.textSecondary : colors.warning,
       }));
 
   return (
@@ -83,9 +83,13 @@ export function LanguageRow({
               </AppText>
             )}
           </View>
-          {badges.map(badge => (
-            <Badge key={badge.label} {...badge} />
-          ))}
+          {badges.length > 0 && (
+            <Row gap={6} style={styles.badges}>
+              {badges.map(badge => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </Row>
+          )}
         </Row>
         {isSelected && <Icon name="check-circle" color={accent} size={24} />}
       </Row>
@@ -94,9 +98,10 @@ export function LanguageRow({
 }
 
 const styles = StyleSheet.create({
-  row: {paddingHorizontal: 16, paddingVertical: 10},
-  nested: {paddingLeft: 32},
+  row: {minHeight: 62, paddingHorizontal: 16, paddingVertical: 10},
+  nested: {minHeight: 52, paddingLeft: 32},
   content: {flex: 1, flexWrap: 'wrap', gap: 6},
+  badges: {flexWrap: 'wrap', flexShrink: 1},
   names: {flexGrow: 1, flexShrink: 1},
   title: {fontWeight: '600'},
 });

@@ -66,7 +66,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     fontSize: TYPOGRAPHY.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

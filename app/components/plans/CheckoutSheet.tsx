@@ -61,9 +61,14 @@ export function CheckoutSheet({url, onFinished}: CheckoutSheetProps) {
         entering={SlideInDown}
         style={[
           styles.sheet,
-          {backgroundColor: colors.base, paddingBottom: insets.bottom},
+          {backgroundColor: colors.page, paddingBottom: insets.bottom},
         ]}>
-        <Row gap={8} style={[styles.header, {borderColor: colors.divider}]}>
+        <Row
+          gap={8}
+          style={[
+            styles.header,
+            {backgroundColor: colors.base, borderColor: colors.divider},
+          ]}>
           <Icon name="lock-outline" color={colors.success} />
           <AppText
             role="heading"
@@ -105,7 +110,7 @@ export function CheckoutSheet({url, onFinished}: CheckoutSheetProps) {
               <View
                 style={[
                   StyleSheet.absoluteFill,
-                  {backgroundColor: colors.base},
+                  {backgroundColor: colors.page},
                 ]}>
                 <Spinner />
               </View>
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
   backdrop: {overflow: 'hidden'},
   sheet: {
     flex: 1,
+    overflow: 'hidden',
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },

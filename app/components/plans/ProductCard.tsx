@@ -5,6 +5,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import type {Product} from '../../types/entitlement';
 import {AppText} from '../AppText';
 import {Badge} from '../Badge';
+import {Card} from '../Card';
 import {OptionCard} from '../OptionCard';
 import {Row} from '../Row';
 
@@ -20,44 +21,43 @@ export function ProductCard({product, isSelected, onSelect}: ProductCardProps) {
   const {formatPrice} = useFormatters();
 
   return (
-    <OptionCard
-      radioPosition="start"
-      isSelected={isSelected}
-      onPress={onSelect}>
-      <View style={styles.content}>
-        <Row style={styles.line}>
-          <AppText variant="heading">
-            {t(`plans.products.${product.id}.name`)}
-          </AppText>
-          {product.id === 'annual' && (
-            <Badge label={t('plans.bestValue')} color={colors.success} />
-          )}
-          <AppText variant="button" style={styles.end}>
-            {formatPrice(product)}
-          </AppText>
-        </Row>
-        <Row style={styles.line}>
-          <AppText
-            variant="detail"
-            color={colors.textSecondary}
-            style={styles.summary}>
-            {t(`plans.products.${product.id}.summary`)}
-          </AppText>
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-            style={styles.end}>
-            {t(`plans.products.${product.id}.period`)}
-          </AppText>
-        </Row>
-      </View>
-    </OptionCard>
+    <Card>
+      <OptionCard
+        radioPosition="start"
+        isSelected={isSelected}
+        onPress={onSelect}>
+        <View style={styles.content}>
+          <Row style={styles.line}>
+            <Row style={styles.name}>
+              <AppText variant="heading">
+                {t(`plans.products.${product.id}.name`)}
+              </AppText>
+              {product.id === 'annual' && (
+                <Badge label={t('plans.bestValue')} color={colors.success} />
+              )}
+            </Row>
+            <AppText variant="button">{formatPrice(product)}</AppText>
+          </Row>
+          <Row style={styles.line}>
+            <AppText
+              variant="detail"
+              color={colors.textSecondary}
+              style={styles.summary}>
+              {t(`plans.products.${product.id}.summary`)}
+            </AppText>
+            <AppText variant="caption" color={colors.textSecondary}>
+              {t(`plans.products.${product.id}.period`)}
+            </AppText>
+          </Row>
+        </View>
+      </OptionCard>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: {flex: 1, gap: 2, paddingVertical: 5},
-  line: {flexWrap: 'wrap', columnGap: 8},
+  line: {flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8},
   summary: {flexShrink: 1},
-  end: {marginLeft: 'auto'},
+  name: {flexWrap: 'wrap', flexShrink: 1, columnGap: 8},
 });

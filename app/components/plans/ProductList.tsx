@@ -2,9 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectProducts} from '../../redux/selectors/entitlement';
+import {selectIsOnline} from '../../redux/selectors/status';
 import {loadProducts} from '../../redux/thunks/purchases';
 import type {ProductId} from '../../types/entitlement';
 import {Banner} from '../Banner';
+import {OfflineBanner} from '../OfflineBanner';
 import {Spinner} from '../Spinner';
 import {ProductCard} from './ProductCard';
 
@@ -17,11 +19,15 @@ export function ProductList({selectedId, onSelect}: ProductListProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const catalog = useAppSelector(selectProducts);
+  const isOnline = useAppSelector(selectIsOnline);
 
   switch (catalog.status) {
     case 'loading':
       return <Spinner />;
     case 'failed':
+      if (!isOnline) {
+        return <OfflineBanner />;
+      }
       return (
         <Banner
           severity="error"

@@ -4,6 +4,7 @@ import {useAppSelector} from '../../redux/hooks';
 import {selectIsOnline} from '../../redux/selectors/status';
 import {Banner} from '../Banner';
 import type {BannerProps} from '../Banner';
+import {OfflineBanner} from '../OfflineBanner';
 
 interface PurchaseBannerProps {
   status: Purchase['status'];
@@ -32,10 +33,10 @@ export function PurchaseBanner({status, onCheckAgain}: PurchaseBannerProps) {
     network: {...error, message: t('common.networkError')},
     unavailable: {...error, message: t('plans.unavailable')},
   };
-  const banner: BannerProps | undefined =
-    isOnline || status === 'pending'
-      ? banners[status]
-      : {severity: 'warning', icon: 'wifi-off', message: t('common.offline')};
+  const banner = banners[status];
 
+  if (!isOnline && status !== 'pending') {
+    return <OfflineBanner />;
+  }
   return banner && <Banner maxFontScale={1.3} {...banner} />;
 }

@@ -31,6 +31,7 @@ export function RestoreCodeCard() {
           variant="text"
           size="compact"
           icon="content-copy"
+          maxFontScale={1.3}
           label={t('conversation.turn.copy')}
           onPress={copyCode}
         />

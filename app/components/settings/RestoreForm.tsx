@@ -54,6 +54,7 @@ export function RestoreForm({
     setStatus(result === 'confirmReplace' ? result : 'idle');
     if (result === 'restored') {
       showToast('success', t('restore.restored'));
+      onCodeChange('');
       onRestored();
     } else if (result !== 'confirmReplace') {
       setFailure(result);
