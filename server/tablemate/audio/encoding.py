@@ -4,7 +4,7 @@ from io import BytesIO
 
 import av
 
-from tablemate.audio.resampling import create_audio_frame
+from tablemate.audio.resampling import create_audio_frames
 from tablemate.audio.waveform import Waveform
 
 SPEECH_SAMPLE_RATE = 22_050
@@ -26,6 +26,6 @@ def encode_mp3(waveform: Waveform) -> bytes:
             options={"compression_level": str(MP3_COMPRESSION_LEVEL)},
         )
         assert isinstance(stream, av.AudioStream)
-        container.mux(stream.encode(create_audio_frame(waveform)))
-        container.mux(stream.encode(None))
+        for frame in create_audio_frames(waveform):
+            container.mux(stream.encode(frame))
     return output.getvalue()

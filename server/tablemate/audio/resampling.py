@@ -1,19 +1,31 @@
 """Sample rate conversion."""
 
+from collections.abc import Iterator
+
 import av
 import numpy as np
 
 from tablemate.audio.waveform import Waveform
 
+# FFmpeg keeps several copies of a frame, so minutes of audio are passed in parts.
+_FRAME_SAMPLE_COUNT = 65_536
 
-def create_audio_frame(waveform: Waveform) -> av.AudioFrame:
-    """Return `waveform`, which must not be empty, as one FFmpeg frame."""
-    frame = av.AudioFrame.from_ndarray(
-        np.ascontiguousarray(waveform.samples[np.newaxis]), format="fltp", layout="mono"
-    )
+
+def create_audio_frame(waveform: Waveform, start_index: int = 0) -> av.AudioFrame:
+    """Return the non-empty `waveform` as one FFmpeg frame, at sample `start_index` of a stream."""
+    samples = np.ascontiguousarray(waveform.samples[np.newaxis])
+    frame = av.AudioFrame.from_ndarray(samples, format="fltp", layout="mono")
     frame.sample_rate = waveform.sample_rate
-    frame.pts = 0
+    frame.pts = start_index
     return frame
+
+
+def create_audio_frames(waveform: Waveform) -> Iterator[av.AudioFrame | None]:
+    """Yield `waveform` as FFmpeg frames, and then the None that flushes their consumer."""
+    for start_index in range(0, len(waveform.samples), _FRAME_SAMPLE_COUNT):
+        samples = waveform.samples[start_index : start_index + _FRAME_SAMPLE_COUNT]
+        yield create_audio_frame(Waveform(samples, waveform.sample_rate), start_index)
+    yield None
 
 
 def resample_waveform(waveform: Waveform, sample_rate: int, speed: float = 1.0) -> Waveform:
@@ -22,6 +34,10 @@ def resample_waveform(waveform: Waveform, sample_rate: int, speed: float = 1.0) 
     if source.sample_rate == sample_rate or len(source.samples) == 0:
         return Waveform(source.samples, sample_rate)
     resampler = av.AudioResampler("fltp", "mono", sample_rate, threads=1)
-    frames = resampler.resample(create_audio_frame(source)) + resampler.resample(None)
-    blocks = [np.empty(0, np.float32), *(frame.to_ndarray()[0] for frame in frames)]
-    return Waveform(np.concatenate(blocks, dtype=np.float32), sample_rate)
+    blocks = [
+        resampled_frame.to_ndarray()[0]
+        for frame in create_audio_frames(source)
+        for resampled_frame in resampler.resample(frame)
+    ]
+    samples = np.concatenate([np.empty(0, np.float32), *blocks], dtype=np.float32)
+    return Waveform(samples, sample_rate)

@@ -37,7 +37,9 @@ def extract_voice_features(
     if len(samples) < FRAME_LENGTH:
         return None
     frames = sliding_window_view(samples, FRAME_LENGTH)[:: FRAME_SAMPLE_RATE // _FRAMES_PER_SECOND]
-    levels_db = 10 * np.log10(frames.var(axis=1) + 1e-12)
+    # Unlike frames.var, this does not copy the overlapping frames.
+    variances = np.einsum("ij,ij->i", frames, frames) / FRAME_LENGTH - frames.mean(axis=1) ** 2
+    levels_db = 10 * np.log10(np.maximum(variances, 1e-12))
     speech_threshold_db = float(np.percentile(levels_db, 98)) - _SPEECH_RANGE_DB
     loud_indices = np.flatnonzero(levels_db > speech_threshold_db)
 

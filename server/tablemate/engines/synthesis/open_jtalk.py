@@ -18,7 +18,8 @@ from tablemate.engines.synthesis.base import INT16_FULL_SCALE, MAX_SPEECH_SECOND
 from tablemate.languages import Language
 from tablemate.text.japanese import create_labels, split_segments
 
-MAX_THREAD_COUNT = 4
+# Each thread retains about 40 MB once it has synthesized a long sentence.
+MAX_THREAD_COUNT = 3
 
 _MEI_PITCH_HZ = 356
 # A lower voice has a longer vocal tract. Formants below 0.8 of Mei's lose intelligibility.
