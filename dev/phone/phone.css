@@ -82,7 +82,7 @@ input:not([type]):focus {
   pointer-events: none;
 }
 
-.sample-dialogue-label {
+.sample-label {
   padding: 0 10px;
   border-radius: 10px;
   background: #ffe3a3;
