@@ -1,6 +1,1 @@
 """Audio decoding, encoding and analysis."""
-
-import os
-
-# The onnxruntime wheel uploads usage events unless this is set before the library initializes.
-os.environ.setdefault("ORT_DISABLE_TELEMETRY", "1")
