@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
-import {RADII} from '../context/theme';
+import {RADII, TITLE_MAX_FONT_SCALE} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -43,19 +43,22 @@ export function ConfirmDialog({
         onDismiss={onDismiss}
         overlayAccessibilityLabel={cancel.label}
         contentContainerStyle={[styles.dialog, {backgroundColor: colors.card}]}>
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          contentContainerStyle={styles.content}>
-          <IconTile isRound icon={icon} color={accent} size={64} />
-          <AppText isCentered role="heading" variant="title">
-            {title}
-          </AppText>
-          {message && (
-            <AppText isCentered color={colors.textSecondary}>
-              {message}
+        <View role="alertdialog" aria-label={title} style={styles.body}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <IconTile isRound icon={icon} color={accent} size={64} />
+            <AppText
+              isCentered
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
+              {title}
             </AppText>
-          )}
+            {message && (
+              <AppText isCentered color={colors.textSecondary}>
+                {message}
+              </AppText>
+            )}
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               size="form"
@@ -70,7 +73,7 @@ export function ConfirmDialog({
               {...confirm}
             />
           </View>
-        </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -84,13 +87,12 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: RADII.dialog,
   },
-  content: {alignItems: 'center', gap: 12, padding: 24},
+  body: {flexShrink: 1, gap: 20, padding: 24},
+  content: {alignItems: 'center', gap: 12},
   actions: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 12,
-    marginTop: 8,
   },
   action: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
 });

@@ -10,7 +10,7 @@ import {useCallback, useRef} from 'react';
 import type {ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {PAGE_PADDING, RADII} from '../context/theme';
+import {PAGE_PADDING, RADII, TITLE_MAX_FONT_SCALE} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
 import {useRotatedSheetGestures} from '../hooks/useRotatedSheetGestures';
 import {AppText} from './AppText';
@@ -112,7 +112,11 @@ export function Sheet({
             {paddingBottom: bottomInset + 12},
           ]}>
           <Row>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+              style={styles.title}>
               {title}
             </AppText>
             <IconButton

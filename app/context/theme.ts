@@ -139,6 +139,8 @@ export const DARK_THEME: Theme = {
 
 export const MIN_TOUCH_SIZE = 48;
 export const PAGE_PADDING = 20;
+/** Titles are large already. At 200% a long word would not fit a small phone. */
+export const TITLE_MAX_FONT_SCALE = 1.3;
 
 export const RADII = {
   inner: 12,

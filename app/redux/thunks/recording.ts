@@ -89,7 +89,6 @@ const startRecording =
         endsOnRelease,
       }),
     );
-    // iOS suppresses haptics while the microphone is live.
     device.triggerHaptic('recordingStarted');
     serverEvents.joinTurn(turnId);
 
