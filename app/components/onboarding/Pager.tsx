@@ -40,6 +40,7 @@ export function Pager({index, onIndexChange, children}: PagerProps) {
   return (
     <ScrollView
       ref={scrollRef}
+      testID="pager"
       horizontal
       pagingEnabled
       bounces={false}
