@@ -1,23 +1,18 @@
 """Shared fixtures. Override `settings`, `engines` or `gateway` to change what `app` is built of."""
 
-import os
 from uuid import uuid4
 
-import flask_migrate
 import psycopg
 import pytest
-from flask import Flask
-from sqlalchemy import make_url
 
 from tablemate.application import create_app
 from tablemate.authentication import INSTALL_ID_HEADER
 from tablemate.config import Settings
-from tablemate.database import db, init_database
+from tablemate.database import db
 from tablemate.engines.selection import Engines
 from test.api_client import ApiClient
+from test.databases import create_temporary_database
 from test.fakes import FakeSpeaker, FakeTranscriber, FakeTranslator
-
-ADMIN_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
 
 
 @pytest.fixture(autouse=True)
@@ -29,20 +24,8 @@ def _clear_settings_from_environment(monkeypatch):
 @pytest.fixture(scope="session")
 def migrated_database():
     """The URL of a database that exists for this test run only."""
-    name = f"tablemate_test_{uuid4().hex}"
-    url = make_url(ADMIN_DATABASE_URL).set(database=name).render_as_string(hide_password=False)
-    with psycopg.connect(ADMIN_DATABASE_URL, autocommit=True) as connection:
-        connection.execute(f"CREATE DATABASE {name}")
-    try:
-        migration_app = Flask(__name__)
-        init_database(migration_app, url)
-        with migration_app.app_context():
-            flask_migrate.upgrade()
-            db.engine.dispose()
+    with create_temporary_database() as url:
         yield url
-    finally:
-        with psycopg.connect(ADMIN_DATABASE_URL, autocommit=True) as connection:
-            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
 
 
 @pytest.fixture

@@ -28,10 +28,14 @@ class AudioTooLongError(Exception):
 def decode_recording(data: bytes) -> Waveform:
     """Return the first audio stream in `data` as mono samples at RECORDING_SAMPLE_RATE."""
     try:
-        blocks = list(_resample_frames(_decode_frames(data)))
+        return convert_to_recording(_decode_frames(data))
     except (av.FFmpegError, ValueError) as error:
         raise UndecodableAudioError("audio is not a valid MP4, WebM or WAV recording") from error
-    samples = np.concatenate([np.empty(0, np.float32), *blocks])
+
+
+def convert_to_recording(frames: Iterator[av.AudioFrame]) -> Waveform:
+    """Return decoded `frames` of any format as mono samples at RECORDING_SAMPLE_RATE."""
+    samples = np.concatenate([np.empty(0, np.float32), *_resample_frames(frames)])
     return Waveform(np.nan_to_num(samples).clip(-1, 1), RECORDING_SAMPLE_RATE)
 
 

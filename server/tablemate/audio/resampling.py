@@ -11,20 +11,14 @@ from tablemate.audio.waveform import Waveform
 _FRAME_SAMPLE_COUNT = 65_536
 
 
-def create_audio_frame(waveform: Waveform, start_index: int = 0) -> av.AudioFrame:
-    """Return the non-empty `waveform` as one FFmpeg frame, at sample `start_index` of a stream."""
-    samples = np.ascontiguousarray(waveform.samples[np.newaxis])
-    frame = av.AudioFrame.from_ndarray(samples, format="fltp", layout="mono")
-    frame.sample_rate = waveform.sample_rate
-    frame.pts = start_index
-    return frame
-
-
 def create_audio_frames(waveform: Waveform) -> Iterator[av.AudioFrame | None]:
     """Yield `waveform` as FFmpeg frames, and then the None that flushes their consumer."""
     for start_index in range(0, len(waveform.samples), _FRAME_SAMPLE_COUNT):
-        samples = waveform.samples[start_index : start_index + _FRAME_SAMPLE_COUNT]
-        yield create_audio_frame(Waveform(samples, waveform.sample_rate), start_index)
+        samples = waveform.samples[np.newaxis, start_index : start_index + _FRAME_SAMPLE_COUNT]
+        frame = av.AudioFrame.from_ndarray(np.ascontiguousarray(samples), "fltp", "mono")
+        frame.sample_rate = waveform.sample_rate
+        frame.pts = start_index
+        yield frame
     yield None
 
 

@@ -10,6 +10,8 @@ import sys
 import threading
 from contextlib import suppress
 from pathlib import Path
+from typing import Any
+from uuid import UUID
 
 import psutil
 import psycopg
@@ -29,7 +31,12 @@ FAILING_TEXT_PREFIX = "Fail:"
 class Gunicorn:
     """gunicorn with the production configuration. Requests wait until its worker has started."""
 
-    def __init__(self, directory, environment, wsgi_app="test.deployment.fake_wsgi:app"):
+    def __init__(
+        self,
+        directory: Path,
+        environment: dict[str, str],
+        wsgi_app: str = "test.deployment.fake_wsgi:app",
+    ) -> None:
         self.directory = directory
         self.log_path = directory / "gunicorn.log"
         self._blocked_directory = directory / BLOCKED_DIRECTORY_NAME
@@ -48,29 +55,29 @@ class Gunicorn:
             )
         self.url = f"http://127.0.0.1:{self.address[1]}"
 
-    def create_client(self, install_id=None):
+    def create_client(self, install_id: UUID | None = None) -> ApiClient:
         return ApiClient(self.url, install_id)
 
-    def wait_for_blocked_calls(self, call_count):
+    def wait_for_blocked_calls(self, call_count: int) -> None:
         """Wait until `call_count` translations into BLOCKING_LANGUAGE are blocked."""
         wait_until(lambda: len(list(self._blocked_directory.iterdir())) == call_count)
 
-    def release_blocked_calls(self):
+    def release_blocked_calls(self) -> None:
         for marker in self._blocked_directory.iterdir():
             marker.unlink()
 
-    def get_worker(self):
+    def get_worker(self) -> psutil.Process:
         (worker,) = psutil.Process(self.process.pid).children()
         return worker
 
-    def close(self):
+    def close(self) -> None:
         with suppress(ProcessLookupError):
             os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 
 
 class RedisServer:
-    def __init__(self, directory):
+    def __init__(self, directory: Path) -> None:
         self._directory = directory
         with socket.create_server(("127.0.0.1", 0)) as placeholder:
             self._port = placeholder.getsockname()[1]
@@ -78,7 +85,7 @@ class RedisServer:
         self.client = redis.Redis.from_url(self.url)
         self.start()
 
-    def start(self):
+    def start(self) -> None:
         self.process = subprocess.Popen(
             ["redis-server", "--bind", "127.0.0.1", "--port", str(self._port), "--save", ""],
             cwd=self._directory,
@@ -86,11 +93,11 @@ class RedisServer:
         )
         wait_until(self._is_ready)
 
-    def close(self):
+    def close(self) -> None:
         self.process.kill()
         self.process.wait()
 
-    def _is_ready(self):
+    def _is_ready(self) -> bool:
         try:
             return self.client.ping()
         except redis.ConnectionError:
@@ -102,7 +109,7 @@ class DatabaseProxy(socketserver.ThreadingTCPServer):
 
     daemon_threads = True
 
-    def __init__(self, database_url):
+    def __init__(self, database_url: str) -> None:
         super().__init__(("127.0.0.1", 0), socketserver.BaseRequestHandler)
         self.is_available = True
         with psycopg.connect(database_url) as connection:
@@ -111,7 +118,7 @@ class DatabaseProxy(socketserver.ThreadingTCPServer):
         self.url = proxied_url.difference_update_query(["host", "port"]).render_as_string(False)
         threading.Thread(target=self.serve_forever, args=[0.05], daemon=True).start()
 
-    def finish_request(self, request, client_address):
+    def finish_request(self, request: Any, client_address: object) -> None:
         with self._connect_upstream() as upstream, suppress(ConnectionError):
             peers = {request: upstream, upstream: request}
             while True:
@@ -121,11 +128,11 @@ class DatabaseProxy(socketserver.ThreadingTCPServer):
                         return
                     peers[source].sendall(data)
 
-    def close(self):
+    def close(self) -> None:
         self.shutdown()
         self.server_close()
 
-    def _connect_upstream(self):
+    def _connect_upstream(self) -> socket.socket:
         if not self._host.startswith("/"):
             return socket.create_connection((self._host, self._port))
         upstream = socket.socket(socket.AF_UNIX)
