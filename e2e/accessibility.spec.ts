@@ -12,8 +12,14 @@ const CONTROL_SELECTOR =
 test.use({reducedMotion: 'reduce'});
 
 async function findViolations(page: Page): Promise<string[]> {
-  const {violations} = await new AxeBuilder({page}).withTags(WCAG_AA_TAGS).analyze();
-  return violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
+  const {violations} = await new AxeBuilder({page})
+    // The default mode opens a second page per run, for frames of other origins. There are none.
+    .setLegacyMode()
+    .withTags(WCAG_AA_TAGS)
+    .analyze();
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+  );
 }
 
 function findSmallControls(page: Page): Promise<string[]> {
@@ -23,7 +29,9 @@ function findSmallControls(page: Page): Promise<string[]> {
         .filter(control => {
           const {width, height} = control.getBoundingClientRect();
           const size = Math.round(Math.min(width, height));
-          return size > 0 && size < minSize && !control.closest('[aria-hidden=true]');
+          return (
+            size > 0 && size < minSize && !control.closest('[aria-hidden=true]')
+          );
         })
         .map(control => control.outerHTML.slice(0, 200)),
     MIN_TOUCH_SIZE,
@@ -31,7 +39,10 @@ function findSmallControls(page: Page): Promise<string[]> {
 }
 
 for (const scene of SCENES) {
-  test(`${scene.name} meets WCAG AA in both themes, with full-size controls`, async ({phone, page}) => {
+  test(`${scene.name} meets WCAG AA in both themes, with full-size controls`, async ({
+    phone,
+    page,
+  }) => {
     await showScene(phone, scene);
 
     // Polling outlasts a fade, during which text has less contrast.

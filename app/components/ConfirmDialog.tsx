@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {RADII, TITLE_MAX_FONT_SCALE} from '../context/theme';
@@ -35,13 +36,14 @@ export function ConfirmDialog({
   isDestructive = false,
 }: ConfirmDialogProps) {
   const {colors} = useTheme();
+  const {t} = useTranslation();
   const accent = isDestructive ? colors.error : colors.primary;
   return (
     <Portal>
       <Modal
         visible={isVisible}
         onDismiss={onDismiss}
-        overlayAccessibilityLabel={cancel.label}
+        overlayAccessibilityLabel={t('conversation.close')}
         contentContainerStyle={[styles.dialog, {backgroundColor: colors.card}]}>
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>

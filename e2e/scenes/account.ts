@@ -13,9 +13,17 @@ async function openPlans(phone: Phone): Promise<void> {
 
 export const ACCOUNT_SCENES: Scene[] = [
   {name: 'plans', state: {balance: {freeSeconds: 222}}, open: openPlans},
-  {name: 'plans-monthly', state: {balance: {freeSeconds: 0, productId: 'monthly'}}, open: openPlans},
+  {
+    name: 'plans-monthly',
+    state: {balance: {freeSeconds: 0, productId: 'monthly'}},
+    open: openPlans,
+  },
   {name: 'plans-large-text', state: {preview: {fontScale: 2}}, open: openPlans},
-  {name: 'plans-loading', prepare: page => holdRequests(page, '/v1/products'), open: phone => phone.openScreen('plans')},
+  {
+    name: 'plans-loading',
+    prepare: page => holdRequests(page, '/v1/products'),
+    open: phone => phone.openScreen('plans'),
+  },
   {
     name: 'plans-failed',
     prepare: page => failRequests(page, '/v1/products'),
@@ -51,9 +59,21 @@ export const ACCOUNT_SCENES: Scene[] = [
       await phone.getButton(myVoice.cancel).waitFor();
     },
   },
-  {name: 'my-voice-ready', state: {myVoice: MY_VOICE}, open: phone => phone.openScreen('myVoice')},
-  {name: 'settings', state: {settings: {historyEnabled: true}}, open: phone => phone.openScreen('settings')},
-  {name: 'settings-large-text', state: {preview: {fontScale: 2}}, open: phone => phone.openScreen('settings')},
+  {
+    name: 'my-voice-ready',
+    state: {myVoice: MY_VOICE},
+    open: phone => phone.openScreen('myVoice'),
+  },
+  {
+    name: 'settings',
+    state: {settings: {historyEnabled: true}},
+    open: phone => phone.openScreen('settings'),
+  },
+  {
+    name: 'settings-large-text',
+    state: {preview: {fontScale: 2}},
+    open: phone => phone.openScreen('settings'),
+  },
   {
     name: 'settings-restore',
     async open(phone) {

@@ -1,13 +1,21 @@
 import type {ConversationPage} from '../support/ConversationPage';
 import {LABELS} from '../support/labels';
 import type {Phone} from '../support/Phone';
-import {failRequests, holdRequests, overrideResponses, waitForText} from './scene';
+import {
+  failRequests,
+  holdRequests,
+  overrideResponses,
+  waitForText,
+} from './scene';
 import type {Scene} from './scene';
 
 const {banner, bar, turn} = LABELS.conversation;
 
 /** Starts a conversation and speaks the first `turnCount` lines of the sample dialogue. */
-export async function holdConversation(phone: Phone, turnCount: number): Promise<ConversationPage> {
+export async function holdConversation(
+  phone: Phone,
+  turnCount: number,
+): Promise<ConversationPage> {
   const conversation = await phone.startConversation();
   for (let index = 0; index < turnCount; index++) {
     const {translatedText} = await conversation.halves[index % 2].speak(4);
@@ -51,12 +59,14 @@ export const CONVERSATION_SCENES: Scene[] = [
   },
   {
     name: 'conversation-check-numbers',
-    prepare: page => overrideResponses(page, '/v1/turn', {warnings: ['numberMismatch']}),
+    prepare: page =>
+      overrideResponses(page, '/v1/turn', {warnings: ['numberMismatch']}),
     open: phone => holdConversation(phone, 1),
   },
   {
     name: 'conversation-silence',
-    prepare: page => page.route('**/v1/turn', route => route.fulfill({json: {silence: true}})),
+    prepare: page =>
+      page.route('**/v1/turn', route => route.fulfill({json: {silence: true}})),
     async open(phone) {
       const {sideA} = await holdConversation(phone, 0);
       await sideA.record();
@@ -71,7 +81,11 @@ export const CONVERSATION_SCENES: Scene[] = [
       await waitForText(phone, banner.offline);
     },
   },
-  {name: 'conversation-low-balance', state: {balance: {freeSeconds: 62}}, open: phone => holdConversation(phone, 1)},
+  {
+    name: 'conversation-low-balance',
+    state: {balance: {freeSeconds: 62}},
+    open: phone => holdConversation(phone, 1),
+  },
   {
     name: 'conversation-out-of-minutes',
     state: {settings: {langB: 'de-DE'}, balance: {freeSeconds: 8}},
@@ -90,7 +104,11 @@ export const CONVERSATION_SCENES: Scene[] = [
     state: {preview: {microphonePermission: 'denied'}},
     open: phone => holdConversation(phone, 0),
   },
-  {name: 'conversation-no-voice', state: {settings: {langB: 'th-TH'}}, open: phone => holdConversation(phone, 1)},
+  {
+    name: 'conversation-no-voice',
+    state: {settings: {langB: 'th-TH'}},
+    open: phone => holdConversation(phone, 1),
+  },
   {
     name: 'conversation-must-type',
     state: {settings: {langB: 'fr-FR'}, preview: {sampleDialogue: 'off'}},
@@ -104,11 +122,18 @@ export const CONVERSATION_SCENES: Scene[] = [
       await waitForText(phone, banner.languageUnavailable);
     },
   },
-  {name: 'conversation-large-text', state: {preview: {fontScale: 2}}, open: phone => holdConversation(phone, 2)},
+  {
+    name: 'conversation-large-text',
+    state: {preview: {fontScale: 2}},
+    open: phone => holdConversation(phone, 2),
+  },
   {
     name: 'end-summary-saved',
     state: {settings: {historyEnabled: true}},
     open: async phone => (await holdConversation(phone, 2)).end(),
   },
-  {name: 'end-summary-discarded', open: async phone => (await holdConversation(phone, 1)).end()},
+  {
+    name: 'end-summary-discarded',
+    open: async phone => (await holdConversation(phone, 1)).end(),
+  },
 ];

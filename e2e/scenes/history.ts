@@ -21,8 +21,16 @@ function openHistory(phone: Phone): Promise<void> {
 export const HISTORY_SCENES: Scene[] = [
   {name: 'history', state: SAVED_HISTORY, open: openHistory},
   {name: 'history-off', open: openHistory},
-  {name: 'history-empty', state: {settings: {historyEnabled: true}}, open: openHistory},
-  {name: 'history-large-text', state: {...SAVED_HISTORY, preview: {fontScale: 2}}, open: openHistory},
+  {
+    name: 'history-empty',
+    state: {settings: {historyEnabled: true}},
+    open: openHistory,
+  },
+  {
+    name: 'history-large-text',
+    state: {...SAVED_HISTORY, preview: {fontScale: 2}},
+    open: openHistory,
+  },
   {
     name: 'history-delete-all',
     state: SAVED_HISTORY,

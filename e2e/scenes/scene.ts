@@ -29,7 +29,10 @@ export function holdRequests(page: Page, path: string) {
 
 export function failRequests(page: Page, path: string) {
   return page.route(`**${path}`, route =>
-    route.fulfill({status: 500, json: {code: 'internalError', message: 'The scene fails this request.'}}),
+    route.fulfill({
+      status: 500,
+      json: {code: 'internalError', message: 'The scene fails this request.'},
+    }),
   );
 }
 

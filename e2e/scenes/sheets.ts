@@ -21,9 +21,14 @@ export const SHEET_SCENES: Scene[] = [
   {
     name: 'consent-owner',
     state: {myVoice: MY_VOICE},
-    open: async phone => (await holdConversation(phone, 1)).sideA.openConsentSheet(),
+    open: async phone =>
+      (await holdConversation(phone, 1)).sideA.openConsentSheet(),
   },
-  {name: 'consent-partner', open: async phone => (await holdConversation(phone, 1)).sideB.openConsentSheet()},
+  {
+    name: 'consent-partner',
+    open: async phone =>
+      (await holdConversation(phone, 1)).sideB.openConsentSheet(),
+  },
   {
     name: 'edit',
     async open(phone) {
@@ -41,6 +46,12 @@ export const SHEET_SCENES: Scene[] = [
     },
   },
   {name: 'turn-menu', open: openTurnMenu},
-  {name: 'turn-translated-back', open: phone => chooseMenuItem(phone, turn.translateBack)},
-  {name: 'turn-full-screen', open: phone => chooseMenuItem(phone, turn.fullScreen)},
+  {
+    name: 'turn-translated-back',
+    open: phone => chooseMenuItem(phone, turn.translateBack),
+  },
+  {
+    name: 'turn-full-screen',
+    open: phone => chooseMenuItem(phone, turn.fullScreen),
+  },
 ];

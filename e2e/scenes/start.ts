@@ -3,11 +3,13 @@ import type {Phone} from '../support/Phone';
 import {overrideResponses, waitForText} from './scene';
 import type {Scene} from './scene';
 
-const {home, language, onboarding, picker} = LABELS;
+const {common, home, language, onboarding, picker} = LABELS;
 
 async function openOnboardingStep(phone: Phone, step: number): Promise<void> {
   for (let currentStep = 1; currentStep <= step; currentStep++) {
-    await phone.page.getByRole('img', {name: `Step ${currentStep} of 3`}).waitFor();
+    await phone.page
+      .getByRole('img', {name: `Step ${currentStep} of 3`})
+      .waitFor();
     if (currentStep < step) {
       await phone.getButton(onboarding.next).click();
     }
@@ -33,18 +35,35 @@ export const START_SCENES: Scene[] = [
   {
     name: 'home-pass-and-tone',
     state: {balance: {freeSeconds: 120, productId: 'tripPass'}},
-    prepare: page => overrideResponses(page, '/v1/languages', {supportsFormality: true}),
+    prepare: page =>
+      overrideResponses(page, '/v1/languages', {supportsFormality: true}),
     open: phone => waitForText(phone, home.tone.formal),
   },
-  {name: 'home-microphone-denied', state: {preview: {microphonePermission: 'denied'}}, open: waitForHome},
-  {name: 'home-offline', state: {preview: {network: 'offline'}}, open: phone => waitForText(phone, home.offline)},
+  {
+    name: 'home-microphone-denied',
+    state: {preview: {microphonePermission: 'denied'}},
+    open: waitForHome,
+  },
+  {
+    name: 'home-offline',
+    state: {preview: {network: 'offline'}},
+    open: phone => waitForText(phone, common.offline),
+  },
   {
     name: 'home-language-unavailable',
     state: {settings: {langB: 'bs-BA'}, preview: {sampleDialogue: 'off'}},
     open: phone => waitForText(phone, language.note.unavailable),
   },
-  {name: 'home-german-large-text', state: {preview: {phoneLanguage: 'de-DE', fontScale: 2}}, open: waitForHome},
-  {name: 'picker', state: {settings: {recentLanguages: ['ja-JP', 'th-TH', 'es-MX']}}, open: openPicker},
+  {
+    name: 'home-german-large-text',
+    state: {preview: {phoneLanguage: 'de-DE', fontScale: 2}},
+    open: waitForHome,
+  },
+  {
+    name: 'picker',
+    state: {settings: {recentLanguages: ['ja-JP', 'th-TH', 'es-MX']}},
+    open: openPicker,
+  },
   {name: 'picker-search', open: phone => openPicker(phone, 'espanol')},
   {
     name: 'picker-no-results',

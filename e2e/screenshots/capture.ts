@@ -10,9 +10,14 @@ export const SCREEN_SIZES = [REGULAR_SCREEN, SMALL_SCREEN].map(viewport => ({
   sizeName: `${viewport.width}x${viewport.height}`,
 }));
 
-export async function saveScreenshot(page: Page, relativePath: string): Promise<void> {
+export async function saveScreenshot(
+  page: Page,
+  relativePath: string,
+): Promise<void> {
   // A phone has no pointer, so no control is hovered.
   await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_MS);
-  await page.screenshot({path: path.join(OUTPUT_DIRECTORY, `${relativePath}.png`)});
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${relativePath}.png`),
+  });
 }

@@ -14,7 +14,8 @@ for (const {viewport, sizeName} of SCREEN_SIZES) {
         const conversation = await phone.startConversation();
 
         for (let index = 0; index < TURN_COUNT; index++) {
-          const {translatedText} = await conversation.halves[index % 2].speak(4);
+          const {translatedText} =
+            await conversation.halves[index % 2].speak(4);
           await conversation.expectNewestTurn(translatedText);
           await saveScreenshot(page, `${sizeName}-dialogues/${langB}-${index}`);
         }
