@@ -23,7 +23,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    {name: 'browser', testIgnore: 'screenshots/**'},
+    {name: 'browser', testIgnore: ['benchmark/**', 'screenshots/**']},
+    {name: 'benchmark', testDir: 'e2e/benchmark', workers: 1},
     {name: 'screenshots', testDir: 'e2e/screenshots'},
   ],
   webServer: {

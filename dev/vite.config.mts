@@ -89,6 +89,8 @@ export default defineConfig(({command}) => ({
   },
   build: {
     chunkSizeWarningLimit: Infinity,
+    // The minifier rewrites light-dark() so that it ignores a color scheme set by script.
+    cssMinify: false,
     reportCompressedSize: false,
     rolldownOptions: {
       input: ['index.html', 'phone.html'].map(

@@ -191,6 +191,11 @@ test('a trip pass adds 40:00 that expire in 7 days', async ({phone}) => {
   const purchaseTime = Number(row?.pass_expires_at) - 7 * 24 * HOUR_MS;
   expect(purchaseTime).toBeGreaterThanOrEqual(timeBeforePayment);
   expect(purchaseTime).toBeLessThanOrEqual(Date.now());
+  const expiryDate = row?.pass_expires_at?.toLocaleDateString('en-US', {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
+  await expect(phone.getText(`expires ${expiryDate}`).first()).toBeVisible();
 });
 
 test('offline, Conversation shows the banner and disables both speak buttons', async ({

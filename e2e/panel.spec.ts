@@ -38,7 +38,7 @@ test('the panel changes the balance and the network of the running app', async (
   await expect(app.getByText('0:45')).toBeVisible();
 
   await page.getByRole('radio', {name: 'Offline'}).check();
-  await expect(app.getByText(LABELS.home.offline)).toBeVisible();
+  await expect(app.getByText(LABELS.common.offline)).toBeVisible();
 });
 
 test('at phone width the panel is collapsed and the sample dialogue stays labelled', async ({

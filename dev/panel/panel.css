@@ -158,3 +158,10 @@
     cursor: inherit;
   }
 }
+
+@media (width < 430px) {
+  .field {
+    grid-template-columns: 1fr;
+    gap: 2px;
+  }
+}
