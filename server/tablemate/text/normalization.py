@@ -1,11 +1,17 @@
-"""One canonical form for typed, pasted and recognized text."""
+"""The canonical forms of typed, pasted and recognized text."""
 
-import re
 import unicodedata
 
-# White space, control characters and the byte order mark.
-_SEPARATOR_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufeff]+")
+import regex
+
+# White space, control characters, the byte order mark and noncharacters such as U+FFFF.
+_SEPARATOR_PATTERN = regex.compile(r"[\s\p{Control}\ufeff\p{Noncharacter_Code_Point}]+")
 _ZERO_WIDTH_SPACE = "\u200b"
+# The two joiners are part of the spelling of Persian and Indic words.
+_INVISIBLE_PATTERN = regex.compile(r"(?![\u200c\u200d])[\p{Cf}\p{Variation_Selector}]")
+_UNSPOKEN_PATTERN = regex.compile(
+    r"[\p{Cs}\p{Co}\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]"
+)
 
 
 def normalize_text(text: str) -> str:
@@ -15,3 +21,8 @@ def normalize_text(text: str) -> str:
     """
     single_line = _SEPARATOR_PATTERN.sub(" ", text).strip(f" {_ZERO_WIDTH_SPACE}")
     return unicodedata.normalize("NFC", single_line)
+
+
+def convert_to_plain_text(text: str) -> str:
+    """Return `text` normalized, and without the invisible characters and emoji that nobody says."""
+    return normalize_text(_UNSPOKEN_PATTERN.sub(" ", _INVISIBLE_PATTERN.sub("", text)))

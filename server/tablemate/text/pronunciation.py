@@ -8,7 +8,7 @@ from anyascii import anyascii
 
 from tablemate.languages import Language
 from tablemate.text.hepburn import romanize_japanese
-from tablemate.text.plain_text import convert_to_plain_text
+from tablemate.text.normalization import convert_to_plain_text
 from tablemate.text.spoken_numbers import rewrite_numbers
 
 _SOUTH_SLAVIC_LETTERS = {"ј": "y", "љ": "ly", "њ": "ny", "х": "h", "џ": "j"}

@@ -14,7 +14,7 @@ from tablemate.audio.waveform import Waveform
 from tablemate.deadline import Deadline
 from tablemate.engines.interfaces import EngineError
 from tablemate.languages import Language
-from tablemate.text.plain_text import convert_to_plain_text
+from tablemate.text.normalization import convert_to_plain_text
 
 INT16_FULL_SCALE = 32_768
 # The longest allowed text is about 9 minutes of Mandarin. Symbols that an engine names one by one

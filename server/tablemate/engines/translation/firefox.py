@@ -14,8 +14,8 @@ from tablemate.engines.translation.firefox_models import (
     find_model_files,
     get_model_pairs,
 )
-from tablemate.engines.translation.normalization import normalize_text
 from tablemate.languages import Language
+from tablemate.text.normalization import normalize_text
 
 # Two conversations that both pivot through English use eight models.
 MAX_LOADED_MODELS = 8

@@ -9,7 +9,7 @@ from tablemate.deadline import Deadline
 from tablemate.engines.interfaces import EngineError
 from tablemate.engines.translation.apertium import modes
 from tablemate.engines.translation.apertium.modes import find_modes
-from tablemate.engines.translation.apertium.stream_format import decode_text
+from tablemate.engines.translation.apertium.stream_format import LexicalUnit, decode_text
 from tablemate.engines.translation.apertium.translator import ApertiumTranslator
 from tablemate.languages import ENGLISH, LANGUAGES
 from test.engines.translation.helpers import can_translate, translate_text
@@ -86,6 +86,10 @@ def test_names_are_kept(translator, target_code):
         ("Call Baker.", "Llama"),
         ("The Red Car Is Big.", "coche rojo"),
         ("THE RED CAR IS BIG.", "coche rojo"),
+        ("Two Beers Please", "dos cervezas"),
+        ("I am in Room 12.", "sala 12"),
+        ("Good — Bring water.", "trae"),
+        ("We leave at 9 a.m. Bring water.", "trae"),
     ],
 )
 def test_only_names_are_exempt_from_translation(translator, text, expected_phrase):
@@ -107,8 +111,10 @@ def test_no_markup_is_added(translator, target_code):
     assert not set("*#@~") & set(translation.removesuffix("#5."))
 
 
-def test_markup_outside_a_superblank_is_removed():
-    assert decode_text(r"*a #b<n> @c ~d e/f [#5 \/]") == "a b c d e #5 /"
+def test_markup_outside_a_literal_is_removed():
+    literal = LexicalUnit("", "#5/", placeholder_tags="<num>")
+
+    assert decode_text(r"*a #b<n> @c ~d e/f Zq0x", [literal]) == "a b c d e #5/"
 
 
 @pytest.mark.parametrize("target_code", TARGET_CODES)
@@ -137,6 +143,61 @@ def test_control_characters_and_whitespace_are_one_space(translator, separator):
 def test_typographic_apostrophes_and_decomposed_accents_are_understood(translator):
     assert translate_to_spanish(translator, "I can’t go.") == "No puedo ir."
     assert translate_text(translator, "El a\u0301rbol.", "es-MX", "en-US") == "The tree."
+
+
+@pytest.mark.parametrize(
+    ("typed_text", "clean_text"),
+    [
+        ("i don't know if i can come", "I don't know if I can come"),
+        ("i'd like a coffee", "I'd like a coffee"),
+        ("im here and i dont understand", "I'm here and I don't understand"),
+        ("That'll be all.", "That will be all."),
+        ("My name's Will Smith.", "My name is Will Smith."),
+        ("Hello,how are you?I am here.", "Hello, how are you? I am here."),
+    ],
+)
+def test_informal_spelling_translates_like_clean_text(translator, typed_text, clean_text):
+    expected_translation = translate_to_spanish(translator, clean_text)
+
+    assert translate_to_spanish(translator, typed_text) == expected_translation
+
+
+@pytest.mark.parametrize(
+    ("text", "source_code", "target_code", "expected_translation"),
+    [
+        ("No.", "en-US", "es-MX", "No."),
+        ("No, no, no.", "en-US", "es-MX", "No, no, no."),
+        ("Two tickets, please.", "en-US", "es-MX", "Dos entradas, por favor."),
+        ("Yes, thank you.", "en-US", "fr-FR", "Oui, merci."),
+        ("Vale", "es-MX", "en-US", "Okay"),
+        ("El mar.", "es-MX", "en-US", "The sea."),
+    ],
+)
+def test_short_answers_have_their_spoken_sense(
+    translator, text, source_code, target_code, expected_translation
+):
+    assert translate_text(translator, text, source_code, target_code) == expected_translation
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_phrase"),
+    [
+        ("It's €12.50.", "est €12.50."),
+        ("I want 3-4 apples.", "veux 3-4 pommes"),
+        ("We arrive at 10 am.", " 10 am."),
+        ("Milk and/or coffee.", "et/ou"),
+        ("I saw Mr. O'Neill.", "O'Neill"),
+        ("The zq0x and zq9x", "zq0x et zq9x"),
+        ("Rose Baker is here.", "Rose Baker est ici"),
+    ],
+)
+def test_literals_stay_whole_and_in_their_phrase(translator, text, expected_phrase):
+    assert expected_phrase in translate_text(translator, text, "en-US", "fr-FR")
+
+
+def test_no_stray_punctuation_is_left(translator):
+    assert "-" not in translate_text(translator, "Avez-vous de l'eau ?", "fr-FR", "en-US")
+    assert ".." not in translate_to_spanish(translator, "I live in the USA.")
 
 
 def test_dropped_words_leave_no_spaces_and_questions_open_as_in_spanish(translator):

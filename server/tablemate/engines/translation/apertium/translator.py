@@ -10,19 +10,33 @@ import regex
 from tablemate.deadline import Deadline
 from tablemate.engines.interfaces import Formality
 from tablemate.engines.translation.apertium.modes import Direction, Mode
-from tablemate.engines.translation.apertium.names import find_names, replace_names, restore_names
+from tablemate.engines.translation.apertium.names import find_names, protect_names
 from tablemate.engines.translation.apertium.process_pipeline import ProcessPipeline
-from tablemate.engines.translation.apertium.stream_format import decode_text, encode_text
-from tablemate.engines.translation.normalization import normalize_text
+from tablemate.engines.translation.apertium.readings import select_readings
+from tablemate.engines.translation.apertium.spelling import normalize_spelling
+from tablemate.engines.translation.apertium.stream_format import (
+    LexicalUnit,
+    decode_text,
+    encode_text,
+    encode_units,
+    parse_analysis,
+)
 from tablemate.languages import Language
+from tablemate.text.normalization import normalize_text
 
 # The longest route, such as Catalan to French, takes three modes in each direction.
 MAX_RUNNING_MODES = 6
 WARM_UP_TIMEOUT_SECONDS = 30.0
 
-SENTENCE_START_PATTERN = regex.compile(r"(?<=(?:^|[.!?] )[¿¡\"«“(]*)\p{Ll}(?![^\s]*[@/\d])")
-SPACE_BEFORE_PUNCTUATION_PATTERN = regex.compile(r" (?=[.,?!](?: |$))")
-QUESTION_PATTERN = regex.compile(r"(?<=^|[.!?] )(?=\w(?:[^.!?¿]|\.\S)*\?)")
+SENTENCE_START_PATTERN = regex.compile(
+    r"(?<=(?:^|(?<!\.\p{L})[.!?] )[¿¡\"«“(]*)\p{Ll}(?![^\s]*[@/\d])"
+)
+STRAY_CHARACTER_PATTERN = regex.compile(
+    r" (?=[.,?!](?: |$))"  # The space of a dropped word.
+    r"|(?<=\p{L})-(?=[ ?]|$)"  # The hyphen of a French inversion: "avez-vous".
+    r"|(?<=\p{L}\.)\.(?!\.)"  # A period after that of an abbreviation.
+)
+QUESTION_PATTERN = regex.compile(r"(?<=^|[.!?] )(?=\w(?:[^.!?¿]|\.\S)*\?(?!\w))")
 
 
 class ModePipelines:
@@ -35,14 +49,19 @@ class ModePipelines:
         self._tagger = ProcessPipeline(mode.tagger_commands, restart_on_diagnostics=True)
         self._transfer = ProcessPipeline(mode.transfer_commands)
 
-    def analyze_text(self, text: str, deadline: Deadline) -> str:
-        return self._analyser.send_request(encode_text(text), deadline)
+    def analyze_text(self, text: str, deadline: Deadline) -> list[LexicalUnit]:
+        # The transfer rules need the end of the last sentence.
+        analysis = self._analyser.send_request(f"{encode_text(text)} .", deadline)
+        return select_readings(parse_analysis(analysis))
 
-    def translate_analysis(self, analysis: str, names: frozenset[str], deadline: Deadline) -> str:
-        stream, replaced_texts = replace_names(analysis, names, self._person_tags)
-        stream = self._tagger.send_request(stream, deadline)
+    def translate_units(
+        self, units: list[LexicalUnit], names: frozenset[str], deadline: Deadline
+    ) -> str:
+        """Return the translation of `units`, without the period that `analyze_text` added."""
+        units = protect_names(units, names, self._person_tags)
+        stream = self._tagger.send_request(encode_units(units), deadline)
         stream = self._transfer.send_request(stream, deadline)
-        return normalize_text(restore_names(decode_text(stream), replaced_texts))
+        return normalize_text(decode_text(stream.rstrip().removesuffix("."), units))
 
     def close(self) -> None:
         for pipeline in (self._analyser, self._tagger, self._transfer):
@@ -79,17 +98,15 @@ class ApertiumTranslator:
         deadline: Deadline,
     ) -> str:
         original = normalize_text(text)
-        # The transfer rules need the end of the last sentence.
-        final_period = "" if original.endswith((".", "!", "?")) else "."
-        text = f"{original} {final_period}"
+        text = original
         names = None
         for direction in self._routes[source.primary_subtag, target.primary_subtag]:
             with self._borrow_pipelines(direction) as pipelines:
-                analysis = pipelines.analyze_text(text, deadline)
+                units = pipelines.analyze_text(normalize_spelling(text, direction[0]), deadline)
                 # Only the speaker's own capitals mark names, not those of a pivot translation.
-                names = find_names(analysis) if names is None else names
-                text = pipelines.translate_analysis(analysis, names, deadline)
-        return _fix_punctuation(text.removesuffix(final_period), target) or original
+                names = find_names(units) if names is None else names
+                text = pipelines.translate_units(units, names, deadline)
+        return _fix_punctuation(text, target) or original
 
     def close(self) -> None:
         """Stop every process that is not serving a request."""
@@ -135,6 +152,6 @@ def _fix_punctuation(text: str, target: Language) -> str:
     is_spanish = target.primary_subtag == "es"
     if not is_spanish:
         text = text.replace("¿", "").replace("¡", "")
-    text = SPACE_BEFORE_PUNCTUATION_PATTERN.sub("", normalize_text(text))
+    text = STRAY_CHARACTER_PATTERN.sub("", normalize_text(text))
     text = SENTENCE_START_PATTERN.sub(lambda letter: letter[0].upper(), text)
     return QUESTION_PATTERN.sub("¿", text) if is_spanish else text
