@@ -3,8 +3,9 @@
 from typing import TypeVar
 
 from flask import current_app
-from pydantic import Field, ValidationError
+from pydantic import Field, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from standardwebhooks.webhooks import EmptyWebhookSecretError, Webhook
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -33,8 +34,9 @@ class Settings(DatabaseSettings):
     engine_thread_count: int = Field(default=8, ge=1)
     engine_queue_size: int = Field(default=56, ge=0)
     max_socket_count: int = Field(default=250, ge=0)
+    max_socket_count_per_address: int = Field(default=50, ge=0)
 
-    payment_gateway_url: str | None = None
+    payment_gateway_url: str | None = Field(default=None, pattern=r"^\s*https?://[^/\s]")
     payment_webhook_secret: str | None = Field(default=None, repr=False)
 
     mail_server: str | None = None
@@ -45,6 +47,23 @@ class Settings(DatabaseSettings):
     mail_password: str | None = Field(default=None, repr=False)
     mail_default_sender: str | None = None
 
+    @field_validator("payment_webhook_secret")
+    @classmethod
+    def check_webhook_secret(cls, secret: str | None) -> str | None:
+        if secret is not None:
+            try:
+                Webhook(secret.strip())
+            except (ValueError, EmptyWebhookSecretError):
+                raise ValueError("expected whsec_ and a base64 key") from None
+        return secret
+
+    @field_validator("mail_default_sender")
+    @classmethod
+    def require_sender(cls, sender: str | None, info: ValidationInfo) -> str | None:
+        if info.data.get("mail_server") and not sender:
+            raise ValueError("required when MAIL_SERVER is set")
+        return sender
+
 
 def read_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read `settings_class` from the environment, or exit with the names of the bad variables."""
@@ -52,7 +71,7 @@ def read_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         problems = [
-            f"{'_'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
+            f"{str(problem['loc'][0]).upper()}: {problem['msg'].removeprefix('Value error, ')}"
             for problem in error.errors()
         ]
         raise SystemExit("\n  ".join(["Invalid environment variables:", *problems])) from None

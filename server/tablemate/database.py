@@ -6,7 +6,7 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Dialect, MetaData, TypeDecorator
+from sqlalchemy import DateTime, Dialect, MetaData, TypeDecorator, make_url
 from sqlalchemy.orm import DeclarativeBase
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -40,7 +40,9 @@ db = SQLAlchemy(model_class=Base)
 
 def init_database(app: Flask, database_url: str) -> None:
     """Bind `db` and the `flask db` commands to `app`."""
-    app.config["SQLALCHEMY_DATABASE_URI"] = database_url
+    # Hosting providers also issue postgres:// URLs, a scheme that SQLAlchemy does not know.
+    url = make_url(database_url).set(drivername="postgresql+psycopg")
+    app.config["SQLALCHEMY_DATABASE_URI"] = url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,

@@ -47,3 +47,11 @@ _LANGUAGES_BY_LOWERCASE_CODE = {code.lower(): language for code, language in LAN
 def find_language(code: str) -> Language | None:
     """Return the option for `code`, ignoring letter case, outer spaces and "_" in place of "-"."""
     return _LANGUAGES_BY_LOWERCASE_CODE.get(code.strip().lower().replace("_", "-"))
+
+
+def parse_language(code: str) -> Language:
+    """Return the option for an operator's `code`, or raise a ValueError that quotes it."""
+    language = find_language(code)
+    if language is None:
+        raise ValueError(f"{code!r} is not a supported language code such as 'ja-JP'")
+    return language

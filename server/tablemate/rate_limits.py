@@ -34,15 +34,18 @@ class DailyLimitReachedError(ApiError):
     code = "dailyLimitReached"
 
 
-def _get_address_key() -> str:
-    """Return the caller's key. An IPv6 subscriber can use any address of a /64 network."""
-    address_text = get_remote_address()
+def normalize_address(address_text: str) -> str:
+    """Return what counts as one address. An IPv6 subscriber can use any address of a /64."""
     try:
         address = ipaddress.IPv6Address(address_text)
     except ValueError:
-        return hash_identifier(address_text)
+        return address_text
     network = ipaddress.IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
-    return hash_identifier(str(address.ipv4_mapped or network))
+    return str(address.ipv4_mapped or network)
+
+
+def _get_address_key() -> str:
+    return hash_identifier(normalize_address(get_remote_address()))
 
 
 def _get_install_key() -> str:

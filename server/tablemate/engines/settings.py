@@ -3,10 +3,10 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import HttpUrl, SecretStr, field_validator
+from pydantic import HttpUrl, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
-from tablemate.languages import find_language
+from tablemate.languages import parse_language
 
 DEFAULT_MODEL_DIRECTORY = Path(__file__).parents[2] / "models"
 
@@ -40,11 +40,9 @@ class EngineSettings(BaseSettings):
 
     @field_validator("synthesis_languages")
     @classmethod
-    def normalize_language_codes(cls, codes: frozenset[str]) -> frozenset[str]:
-        normalized_codes = set()
-        for code in codes:
-            language = find_language(code)
-            if language is None:
-                raise ValueError(f"{code!r} is not a supported language code such as 'es-MX'")
-            normalized_codes.add(language.code)
-        return frozenset(normalized_codes)
+    def normalize_language_codes(
+        cls, codes: frozenset[str], info: ValidationInfo
+    ) -> frozenset[str]:
+        if info.data.get("synthesis_server_url") and not codes:
+            raise ValueError("required when SYNTHESIS_SERVER_URL is set, such as en-US,es-MX")
+        return frozenset(parse_language(code).code for code in codes)

@@ -5,7 +5,7 @@ from typing import Protocol
 
 import httpx
 from flask import current_app
-from standardwebhooks.webhooks import EmptyWebhookSecretError, Webhook
+from standardwebhooks.webhooks import Webhook
 
 from tablemate.camel_model import CamelModel
 from tablemate.config import Settings
@@ -58,12 +58,7 @@ def create_gateway(settings: Settings) -> PaymentGateway | None:
     if not settings.payment_gateway_url or not settings.payment_webhook_secret:
         return None
     url = httpx.URL(settings.payment_gateway_url.strip())
-    if url.scheme not in {"http", "https"} or not url.host:
-        raise SystemExit("PAYMENT_GATEWAY_URL: expected an absolute HTTP or HTTPS URL.")
-    try:
-        return LinkGateway(url, Webhook(settings.payment_webhook_secret.strip()))
-    except (ValueError, EmptyWebhookSecretError):
-        raise SystemExit("PAYMENT_WEBHOOK_SECRET: expected whsec_ and a base64 key.") from None
+    return LinkGateway(url, Webhook(settings.payment_webhook_secret.strip()))
 
 
 def require_gateway() -> PaymentGateway:

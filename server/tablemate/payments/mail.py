@@ -31,8 +31,6 @@ class VerifiedConnection(Connection):
 
 
 def init_mail(app: Flask, settings: Settings) -> None:
-    if settings.mail_server and not settings.mail_default_sender:
-        raise SystemExit("MAIL_DEFAULT_SENDER: required when MAIL_SERVER is set.")
     app.config.update(
         MAIL_SERVER=settings.mail_server,
         MAIL_PORT=settings.mail_port,

@@ -41,12 +41,12 @@ def executor():
 def connect_socket(exit_stack):
     """Connect as the app does. The socket's `transcripts` collects its turnProgress events."""
 
-    def connect(server, install_id):
+    def connect(server, install_id, **options):
         socket = socketio.Client(reconnection=False, request_timeout=60, handle_sigint=False)
         socket.transcripts = []
         socket.on("turnProgress", lambda event: socket.transcripts.append(event["originalText"]))
         auth = {"installId": str(install_id)}
-        socket.connect(server.url, auth=auth, transports=["websocket"], wait_timeout=60)
+        socket.connect(server.url, auth=auth, transports=["websocket"], wait_timeout=60, **options)
         exit_stack.callback(socket.disconnect)
         return socket
 

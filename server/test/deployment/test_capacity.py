@@ -43,6 +43,16 @@ def test_sockets_past_the_limit_are_refused_and_http_is_served(start_server, con
     assert server.create_client().post_turn().status_code == 200
 
 
+def test_one_address_cannot_take_every_socket(start_server, connect_socket):
+    server = start_server(MAX_SOCKET_COUNT_PER_ADDRESS="1", TRUSTED_PROXY_COUNT="1")
+    connect_socket(server, uuid4(), headers={"X-Forwarded-For": "2001:db8::1"})
+
+    with pytest.raises(SocketConnectionError):
+        connect_socket(server, uuid4(), headers={"X-Forwarded-For": "2001:db8::2"})
+
+    assert connect_socket(server, uuid4(), headers={"X-Forwarded-For": "192.0.2.1"}).connected
+
+
 def test_closed_socket_frees_its_slot(start_server, connect_socket):
     server = start_server(MAX_SOCKET_COUNT="1")
 

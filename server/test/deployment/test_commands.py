@@ -43,8 +43,10 @@ def test_production_entry_point_serves_real_engines_only(start_server, tmp_path)
     assert get_error(api.post_retranslate(to="th-TH")) == (422, "languageUnavailable")
 
 
-def test_migrations_need_only_the_database_url(database):
-    assert run_module("flask", "db", "upgrade", DATABASE_URL=database).returncode == 0
+def test_migrations_need_only_the_database_url_which_may_have_the_short_scheme(database):
+    url = database.replace("postgresql:", "postgres:", 1)
+
+    assert run_module("flask", "db", "upgrade", DATABASE_URL=url).returncode == 0
 
 
 def test_migrations_without_a_database_url_name_it():

@@ -1,6 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
+from tablemate.config import read_settings
 from tablemate.engines.settings import EngineSettings
 
 
@@ -15,6 +16,13 @@ def test_an_unknown_synthesis_language_is_named_in_the_error(monkeypatch):
 
     with pytest.raises(ValidationError, match="xx-YY"):
         EngineSettings()
+
+
+def test_a_synthesis_server_needs_its_languages(monkeypatch):
+    monkeypatch.setenv("SYNTHESIS_SERVER_URL", "http://127.0.0.1")
+
+    with pytest.raises(SystemExit, match="SYNTHESIS_LANGUAGES: required"):
+        read_settings(EngineSettings)
 
 
 def test_an_empty_server_url_means_no_server(monkeypatch):

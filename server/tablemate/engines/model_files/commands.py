@@ -16,7 +16,7 @@ from tablemate.engines.model_files.downloads import (
     get_firefox_pairs,
 )
 from tablemate.engines.settings import EngineSettings
-from tablemate.languages import ENGLISH, LANGUAGES, Language, find_language
+from tablemate.languages import ENGLISH, LANGUAGES, Language, parse_language
 
 
 @click.group("models")
@@ -25,13 +25,13 @@ def models_cli() -> None:
 
 
 @models_cli.command("download")
-@click.argument("codes", metavar="[LANGUAGE]...", nargs=-1)
-def download_models(codes: tuple[str, ...]) -> None:
+@click.argument("languages", metavar="[LANGUAGE]...", nargs=-1, type=parse_language)
+def download_models(languages: Sequence[Language]) -> None:
     """Download the models for each LANGUAGE, such as ja-JP, or for all languages.
 
     Files that are there already are kept, so the command can be repeated after a failure.
     """
-    languages = [_parse_language(code) for code in codes or LANGUAGES]
+    languages = languages or list(LANGUAGES.values())
     model_directory = read_settings(EngineSettings).model_directory
     downloads = _plan_downloads(model_directory, languages)
     failure_count = 0
@@ -49,15 +49,6 @@ def download_models(codes: tuple[str, ...]) -> None:
         if not language.has_firefox_model:
             click.echo(f"{language.code} has no translation model; set TRANSLATION_SERVER_URL.")
     click.echo(f"The models in {model_directory} are ready.")
-
-
-def _parse_language(code: str) -> Language:
-    language = find_language(code)
-    if language is None:
-        raise click.BadParameter(
-            f"{code!r} is not a supported language code such as 'ja-JP'", param_hint="LANGUAGE"
-        )
-    return language
 
 
 def _plan_downloads(

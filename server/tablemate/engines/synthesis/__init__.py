@@ -17,8 +17,6 @@ def create_speakers(settings: EngineSettings) -> list[Speaker]:
     """Return the available speakers in order of preference."""
     speakers: list[Speaker] = []
     if settings.synthesis_server_url is not None:
-        if not settings.synthesis_languages:
-            raise ValueError("SYNTHESIS_SERVER_URL needs SYNTHESIS_LANGUAGES, such as en-US,es-MX")
         speakers.append(
             ServerSpeaker(
                 ServerClient(settings.synthesis_server_url, settings.synthesis_api_key),
