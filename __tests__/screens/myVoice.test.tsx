@@ -1,17 +1,22 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildMyVoiceProfile} from '../support/factories';
-import {openScreen, pressControl, setSwitch} from './screenDriver';
+import {
+  advanceSeconds,
+  answerDialog,
+  installFakeTimers,
+  openScreen,
+  pressControl,
+  setSwitch,
+} from './screenDriver';
 
 const CONSENT = 'I agree to voice matching';
 
 async function startRecording() {
   await setSwitch(CONSENT, true);
-  jest.useFakeTimers();
-  await pressControl('Record');
-}
-
-async function advanceSeconds(seconds: number) {
-  await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  installFakeTimers();
+  // The handler resolves only after the whole sample, so it is not awaited.
+  fireEvent.press(screen.getByRole('button', {name: 'Record'}));
+  await screen.findByText('Recording');
 }
 
 afterEach(() => jest.useRealTimers());
@@ -80,7 +85,7 @@ test('a profile shows its date and is deleted after a question', async () => {
   expect(screen.getByText('Created on October 12, 2026')).toBeOnTheScreen();
 
   await pressControl('Delete My Voice');
-  await pressControl('Delete');
+  await answerDialog('Delete My Voice?', 'Delete');
 
   expect(await screen.findByRole('button', {name: 'Record'})).toBeDisabled();
 });

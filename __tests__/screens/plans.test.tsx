@@ -5,7 +5,13 @@ import {
   INSTALL_ID,
 } from '../support/factories';
 import {createFakeServices} from '../support/fakeServices';
-import {mockBackButton, openScreen, pressControl} from './screenDriver';
+import {
+  advanceSeconds,
+  installFakeTimers,
+  mockBackButton,
+  openScreen,
+  pressControl,
+} from './screenDriver';
 
 const BUY_PASS = 'Buy Trip Pass · $4.99';
 
@@ -59,12 +65,12 @@ test('a completed payment shows the pass and a restore code to copy', async () =
 test('a payment stays pending until its late webhook arrives', async () => {
   const {server, serverEvents} = await openScreen('Plans');
   await pressControl(BUY_PASS);
-  jest.useFakeTimers();
+  installFakeTimers();
   await loadReturnPage('complete');
   expect(
     screen.getByRole('button', {name: 'Confirming your payment'}),
   ).toBeDisabled();
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceSeconds(20);
   expect(screen.getByText(/still being confirmed/)).toBeOnTheScreen();
 
   server.entitlement = buildPassEntitlement();

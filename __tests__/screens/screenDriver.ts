@@ -1,4 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {createFakeServices} from '../support/fakeServices';
 import type {FakeServices} from '../support/fakeServices';
@@ -33,6 +39,34 @@ export async function openScreen(
 export async function setSwitch(name: string, isOn: boolean): Promise<void> {
   const control = await screen.findByRole('switch', {name});
   await act(async () => fireEvent(control, 'valueChange', isOn));
+}
+
+/** Presses a button of the open dialog and waits until the dialog has faded out. */
+export async function answerDialog(
+  title: string,
+  answer: string,
+): Promise<void> {
+  const dialog = within(await screen.findByLabelText(title));
+  await act(async () =>
+    fireEvent.press(dialog.getByRole('button', {name: answer})),
+  );
+  await waitFor(() =>
+    expect(screen.queryByLabelText(title)).not.toBeOnTheScreen(),
+  );
+}
+
+/** React's `act` schedules its own work with the functions that stay real. */
+export function installFakeTimers(): void {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+}
+
+/** Advances one second at a time, so that a chain of timeouts can schedule its next step. */
+export async function advanceSeconds(seconds: number): Promise<void> {
+  for (let second = 0; second < seconds; second += 1) {
+    await act(async () => jest.advanceTimersByTime(1000));
+  }
 }
 
 /** Call it before the launch. Returns a function that presses Android's back button. */

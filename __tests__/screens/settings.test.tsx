@@ -8,6 +8,7 @@ import {
 } from '../support/factories';
 import type {FakeServices} from '../support/fakeServices';
 import {
+  answerDialog,
   mockBackButton,
   openScreen,
   pressControl,
@@ -59,7 +60,7 @@ describe('history', () => {
       const services = await openWithOldConversation();
 
       await setSwitch(HISTORY_SWITCH, false);
-      await pressControl(answer);
+      await answerDialog('Delete saved conversations too?', answer);
 
       expect(
         await screen.findByRole('switch', {name: HISTORY_SWITCH}),
@@ -76,7 +77,7 @@ describe('history', () => {
     ).toBeOnTheScreen();
     expect(hasStoredHistory(services)).toBe(true);
 
-    await pressControl('Delete');
+    await answerDialog('Delete 1 older conversation?', 'Delete');
 
     expect(await screen.findByRole('radio', {name: '1 day'})).toBeChecked();
     expect(hasStoredHistory(services)).toBe(false);
@@ -134,7 +135,7 @@ describe('Restore purchases', () => {
     await screen.findByText('Replace your current purchase?');
     expect(keychain.installId).not.toBe(OTHER_INSTALL_ID);
 
-    await pressControl('Replace');
+    await answerDialog('Replace your current purchase?', 'Replace');
 
     expect(keychain.installId).toBe(OTHER_INSTALL_ID);
   });

@@ -4,14 +4,15 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createTint, MIN_TOUCH_SIZE} from '../context/theme';
+import {
+  createTint,
+  MIN_TOUCH_SIZE,
+  TITLE_MAX_FONT_SCALE,
+} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
-
-/** Larger text in the header would leave little room for the page. */
-export const HEADER_MAX_FONT_SCALE = 1.3;
 
 type HeaderProps = PropsWithChildren<{
   title: string | ReactElement;
@@ -56,7 +57,7 @@ export function Header({title, action, color, children}: HeaderProps) {
               isCentered
               role="heading"
               variant="title"
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
               {title}
             </AppText>
           ) : (

@@ -35,12 +35,13 @@ export function useFormatters() {
         if (isYesterday(timestamp)) {
           return t('history.yesterday');
         }
-        return new Date(timestamp).toLocaleDateString(locale, {
+        const day = new Date(timestamp).toLocaleDateString(locale, {
           weekday: 'long',
           year: isThisYear(timestamp) ? undefined : 'numeric',
           month: 'long',
           day: 'numeric',
         });
+        return day[0].toUpperCase() + day.slice(1);
       },
 
       /** Returns the start time and the length, for example "10:05 AM · 13 min". */

@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../components/Button';
 import {DeleteDialog} from '../components/DeleteDialog';
 import {EmptyState} from '../components/EmptyState';
-import {Header, HEADER_MAX_FONT_SCALE} from '../components/Header';
+import {Header} from '../components/Header';
 import {HistoryList} from '../components/history/HistoryList';
 import {Page} from '../components/Page';
+import {TITLE_MAX_FONT_SCALE} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
 import {useHistoryDeletion} from '../hooks/useHistoryDeletion';
 import {useSave} from '../hooks/useSave';
@@ -36,7 +37,7 @@ export function HistoryScreen({navigation}: ScreenProps<'History'>) {
       size="compact"
       color={colors.error}
       label={t('history.deleteAll')}
-      maxFontScale={HEADER_MAX_FONT_SCALE}
+      maxFontScale={TITLE_MAX_FONT_SCALE}
       onPress={() => setIsConfirming(true)}
     />
   );

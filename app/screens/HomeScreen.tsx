@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {displayName} from '../../app.json';
 import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
-import {Headline, HEADLINE_MAX_FONT_SCALE} from '../components/Headline';
+import {Headline} from '../components/Headline';
 import {BalanceCard} from '../components/home/BalanceCard';
 import {HomeLinks} from '../components/home/HomeLinks';
 import {LanguageCard} from '../components/home/LanguageCard';
@@ -13,6 +13,7 @@ import {MicrophoneBanner} from '../components/MicrophoneBanner';
 import {OfflineBanner} from '../components/OfflineBanner';
 import {Page, PageContent} from '../components/Page';
 import {Row} from '../components/Row';
+import {TITLE_MAX_FONT_SCALE} from '../context/theme';
 import type {ScreenProps} from '../navigation/types';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {selectSupportsFormality} from '../redux/selectors/languages';
@@ -47,9 +48,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
       <PageContent style={styles.content}>
         <Row gap={10}>
           <Logo size={40} />
-          <AppText
-            variant="title"
-            maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}>
+          <AppText variant="title" maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
             {displayName}
           </AppText>
         </Row>
@@ -65,9 +64,9 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>) {
         <LanguageCard
           onChoose={side => navigation.navigate('LanguagePicker', {side})}
         />
-        {supportsFormality && <ToneCard />}
         <BalanceCard />
         <HomeLinks onOpen={route => navigation.navigate(route)} />
+        {supportsFormality && <ToneCard />}
       </PageContent>
     </Page>
   );

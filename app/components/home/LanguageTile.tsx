@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {RADII} from '../../context/theme';
+import {RADII, TITLE_MAX_FONT_SCALE} from '../../context/theme';
 import {useTheme} from '../../context/ThemeContext';
 import {useLanguageLimitations} from '../../hooks/useLanguageLimitations';
 import {useLanguageNames} from '../../hooks/useLanguageNames';
 import type {Side} from '../../types/conversation';
 import {AppText} from '../AppText';
-import {HEADLINE_MAX_FONT_SCALE} from '../Headline';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Touchable} from '../Touchable';
@@ -49,12 +48,12 @@ export function LanguageTile({side, code, onPress}: LanguageTileProps) {
           </AppText>
           <AppText
             variant="headline"
-            maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}>
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
             {languageName}
             <AppText
               variant="title"
               color={colors.textSecondary}
-              maxFontSizeMultiplier={HEADLINE_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
               style={styles.region}>
               {regionSuffix}
             </AppText>

@@ -5,14 +5,13 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import Animated, {SlideInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../../context/ServicesContext';
-import {PAGE_PADDING, RADII} from '../../context/theme';
+import {PAGE_PADDING, RADII, TITLE_MAX_FONT_SCALE} from '../../context/theme';
 import {useTheme} from '../../context/ThemeContext';
 import {getCheckoutOutcome} from '../../utils/checkout';
 import type {CheckoutOutcome} from '../../utils/checkout';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
-import {HEADER_MAX_FONT_SCALE} from '../Header';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
@@ -73,7 +72,7 @@ export function CheckoutSheet({url, onFinished}: CheckoutSheetProps) {
           <AppText
             role="heading"
             variant="title"
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
             style={styles.fill}>
             {title}
           </AppText>

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {PAGE_PADDING} from '../../context/theme';
+import {PAGE_PADDING, TITLE_MAX_FONT_SCALE} from '../../context/theme';
 import {useTheme} from '../../context/ThemeContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useAppDispatch} from '../../redux/hooks';
@@ -10,7 +10,7 @@ import type {ConversationSummary, Transcript} from '../../types/history';
 import {AppText} from '../AppText';
 import {Banner} from '../Banner';
 import {DeleteDialog} from '../DeleteDialog';
-import {Header, HEADER_MAX_FONT_SCALE} from '../Header';
+import {Header} from '../Header';
 import {IconButton} from '../IconButton';
 import {LanguagePair} from '../LanguagePair';
 import {Page} from '../Page';
@@ -42,13 +42,13 @@ export function TranscriptPage({summary, onDelete}: TranscriptPageProps) {
           <LanguagePair
             isCentered
             pair={summary}
-            maxFontScale={HEADER_MAX_FONT_SCALE}
+            maxFontScale={TITLE_MAX_FONT_SCALE}
           />
           <AppText
             isCentered
             variant="caption"
             color={colors.textSecondary}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
             {`${formatDay(summary.startedAt)} · ${formatTimeSpan(summary)}`}
           </AppText>
         </>
