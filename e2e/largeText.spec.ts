@@ -6,19 +6,14 @@ import {SMALL_SCREEN} from './support/launch';
 const FORTY_WORDS =
   'Yesterday we walked from the station to the old market, bought some bread and cheese for the journey, and then lost our way, so we would like to know which bus goes back to the hotel near the river tonight.';
 
-const SCROLL_STEP = 20;
+const SCROLL_STEP = 80;
 
 test.use({viewport: SMALL_SCREEN});
 
 /** Scrolls the list under the pointer with the wheel until `word` is readable. */
-async function scrollToWord(
-  page: Page,
-  text: Locator,
-  word: string,
-  deltaY: number,
-) {
+async function scrollToWord(page: Page, text: Locator, word: string) {
   await expect(async () => {
-    await page.mouse.wheel(0, deltaY);
+    await page.mouse.wheel(0, SCROLL_STEP);
     expect(await isTextReadable(text, word)).toBe(true);
   }).toPass({intervals: [0], timeout: 30_000});
 }
@@ -36,9 +31,9 @@ test('40 words at 200% on a small screen can be read to the end on both sides', 
 
   const {translatedText} = await sideA.type(FORTY_WORDS);
 
-  for (const [half, sentence, direction] of [
-    [sideA, FORTY_WORDS, 1],
-    [sideB, translatedText, -1],
+  for (const [half, sentence] of [
+    [sideA, FORTY_WORDS],
+    [sideB, translatedText],
   ] as const) {
     const words = sentence.split(' ');
     const text = half.turns.getByText(sentence);
@@ -46,12 +41,7 @@ test('40 words at 200% on a small screen can be read to the end on both sides', 
     await expect.poll(() => isTextReadable(text, words[0])).toBe(true);
     const {x, y, height} = await getTextBox(text, words[0]);
     await page.mouse.move(x, y + height / 2);
-    await scrollToWord(
-      page,
-      text,
-      words[words.length - 1],
-      direction * SCROLL_STEP,
-    );
+    await scrollToWord(page, text, words[words.length - 1]);
     await expect(half.speakButton).toBeInViewport({ratio: 1});
   }
 });

@@ -154,6 +154,13 @@ div:has(> input[role='switch']) {
     opacity: 0.5;
   }
 
+  /* The hitSlop of SwitchRow, which react-native-web ignores. */
+  > input {
+    inset: -14px;
+    width: calc(100% + 28px);
+    height: calc(100% + 28px);
+  }
+
   > :nth-child(1) {
     display: none;
   }
