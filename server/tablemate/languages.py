@@ -23,6 +23,11 @@ class Language:
         """The code without its region: "es" for "es-MX"."""
         return self.code.partition("-")[0]
 
+    @property
+    def locale_identifier(self) -> str:
+        """The code as Babel spells it: "es_MX"."""
+        return self.code.replace("-", "_")
+
 
 def _read_languages() -> dict[str, Language]:
     with LANGUAGES_PATH.open(encoding="utf-8", newline="") as file:

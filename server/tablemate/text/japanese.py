@@ -6,6 +6,9 @@ from typing import TYPE_CHECKING
 
 import regex
 
+from tablemate.languages import LANGUAGES
+from tablemate.text.spoken_units import rewrite_units
+
 if TYPE_CHECKING:
     from pyopenjtalk.types import NJDFeature as Morpheme
 
@@ -30,7 +33,8 @@ _SEGMENT_PATTERN = regex.compile(
 
 def split_segments(text: str) -> Iterator[str]:
     """Yield the sentences of the single line `text`, split further where they are too long."""
-    for match in _SEGMENT_PATTERN.finditer(unicodedata.normalize("NFKC", text)):
+    text = rewrite_units(unicodedata.normalize("NFKC", text), LANGUAGES["ja-JP"])
+    for match in _SEGMENT_PATTERN.finditer(text):
         yield match[0]
 
 

@@ -23,6 +23,10 @@ def normalize_text(text: str) -> str:
     return unicodedata.normalize("NFC", single_line)
 
 
+def convert_to_ascii_digits(text: str) -> str:
+    return regex.sub(r"\d", lambda digit: str(unicodedata.decimal(digit[0], 0)), text)
+
+
 def convert_to_plain_text(text: str) -> str:
     """Return `text` normalized, and without the invisible characters and emoji that nobody says."""
     return normalize_text(_UNSPOKEN_PATTERN.sub(" ", _INVISIBLE_PATTERN.sub("", text)))

@@ -11,6 +11,8 @@ from babel import Locale
 from unicode_rbnf import FormatPurpose, RbnfEngine
 from unicode_rbnf.engine import RbnfError
 
+from tablemate.text.normalization import convert_to_ascii_digits
+
 RULE_CODES = {"nb": "no"}
 # Every other number is a sum or product of these.
 BASIC_VALUES = (*range(100), *range(100, 1000, 100), 1000, 2000)
@@ -29,7 +31,13 @@ class NumberWord:
 
 # Number words that the spell-out rules never produce on their own.
 EXTRA_WORDS = {
-    "en": {"dozen": NumberWord(12, is_scale=True)},
+    "en": {
+        "dozen": NumberWord(12, is_scale=True),
+        **dict.fromkeys(
+            ["half an hour", "half hour", "hour and a half", "and a half hours"],
+            NumberWord(30, is_cardinal=False),
+        ),
+    },
     "hu": {"két": NumberWord(2)},
 }
 
@@ -49,8 +57,7 @@ def fold_text(text: str) -> str:
     """Return `text` in lowercase, with ASCII digits, and spaces for hyphens between letters."""
     # Other numbers, such as the exponent of m², would normalize to digits.
     text = regex.sub(r"[\p{Format}\p{Other_Number}]", "", text)
-    text = unicodedata.normalize("NFKC", text).casefold()
-    text = regex.sub(r"\d", lambda digit: str(unicodedata.decimal(digit[0], 0)), text)
+    text = convert_to_ascii_digits(unicodedata.normalize("NFKC", text).casefold())
     return regex.sub(r"\s+|(?<=\p{L})-(?=\p{L})", " ", text)
 
 
@@ -72,7 +79,8 @@ def spell_number(
     value: int, language_subtag: str, purpose: FormatPurpose = FormatPurpose.CARDINAL
 ) -> set[str]:
     """Return every gender and case of `value` as folded text; none if no rule covers it."""
-    if engine := _load_rules(language_subtag):
+    if _has_spelling_rules(language_subtag):
+        engine = load_spelling_rules(language_subtag)
         with suppress(RbnfError, ValueError):
             spellings = set(engine.format_number(value, purpose).text_by_ruleset.values())
             return {fold_text(text) for text in spellings if text and not regex.search(r"\d", text)}
@@ -80,10 +88,13 @@ def spell_number(
 
 
 @cache
-def _load_rules(language_subtag: str) -> RbnfEngine | None:
-    rule_code = RULE_CODES.get(language_subtag, language_subtag)
-    is_supported = rule_code in RbnfEngine.get_supported_languages()
-    return RbnfEngine.for_language(rule_code) if is_supported else None
+def load_spelling_rules(language_subtag: str) -> RbnfEngine:
+    return RbnfEngine.for_language(RULE_CODES.get(language_subtag, language_subtag))
+
+
+@cache
+def _has_spelling_rules(language_subtag: str) -> bool:
+    return RULE_CODES.get(language_subtag, language_subtag) in RbnfEngine.get_supported_languages()
 
 
 def _generate_spellings(language_subtag: str) -> Iterator[tuple[str, NumberWord]]:

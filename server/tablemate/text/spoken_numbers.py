@@ -3,10 +3,12 @@
 from functools import cache
 
 import regex
-from babel.numbers import get_currency_name, get_group_symbol
-from unicode_rbnf import RbnfEngine
+from babel.numbers import get_group_symbol
 
 from tablemate.languages import Language
+from tablemate.text.normalization import convert_to_ascii_digits
+from tablemate.text.number_words import load_spelling_rules
+from tablemate.text.spoken_units import rewrite_units
 
 # espeak-ng misreads amounts in these languages, from the given value up: 20000 as two million in
 # Cantonese, 1000000 as one thousand in Russian. They are spelled out with the CLDR rules.
@@ -32,27 +34,7 @@ _DECIMAL_SEPARATOR_WORDS = {
     "yue": "點",
     "zh": "点",
 }
-# espeak-ng omits these symbols in most languages.
-_CURRENCY_CODES = {
-    "€": "EUR",
-    "£": "GBP",
-    "¥": "JPY",
-    "￥": "JPY",
-    "₹": "INR",
-    "₩": "KRW",
-    "₽": "RUB",
-    "₺": "TRY",
-    "₴": "UAH",
-    "₫": "VND",
-    "₪": "ILS",
-    "฿": "THB",
-}
-# Elsewhere it reads "$" as "dollar", which does not presume a country.
-_LANGUAGES_WITHOUT_DOLLAR = frozenset({"az", "be", "cy", "eu", "ht", "kk", "ko", "mi", "uk", "uz"})
-_CHINESE_CURRENCY_NAMES = {
-    "zh": {"$": "美元", "¥": "元", "￥": "元", "€": "欧元", "£": "英镑"},
-    "yue": {"$": "蚊", "¥": "元", "￥": "元", "€": "歐元", "£": "英鎊"},
-}
+_CHINESE_SUBTAGS = frozenset({"yue", "zh"})
 # Before these characters, 2 is a quantity, which has a word of its own.
 _CHINESE_MEASURE_WORDS = "个個位人张張杯瓶碗份件只隻次间間天晚点點小分块塊蚊元美欧歐英万萬千"
 # More digits without a group separator are a telephone or reference number.
@@ -63,29 +45,15 @@ _NO_BREAK_SPACES = "\u00a0\u202f\u2009"
 
 def rewrite_numbers(text: str, language: Language) -> str:
     """Return `text` with its numbers in a form that is read correctly in `language`."""
-    text = regex.sub(r"\d", lambda match: str(int(match[0])), text)
-    if language.primary_subtag in _CHINESE_CURRENCY_NAMES:
+    text = rewrite_units(convert_to_ascii_digits(text), language)
+    if language.primary_subtag in _CHINESE_SUBTAGS:
         text = _rewrite_chinese_units(text, language)
-    text = regex.sub(r"\p{Sc}", lambda match: _read_currency_symbol(match[0], language), text)
     return _compile_number_pattern(language).sub(lambda match: _read_number(match, language), text)
-
-
-def _read_currency_symbol(symbol: str, language: Language) -> str:
-    is_omitted_dollar = symbol == "$" and language.primary_subtag in _LANGUAGES_WITHOUT_DOLLAR
-    code = "USD" if is_omitted_dollar else _CURRENCY_CODES.get(symbol)
-    if code is None:
-        return symbol
-    # The count selects the plural form that most prices take.
-    return f" {get_currency_name(code, count=100, locale=_get_locale(language))} "
-
-
-def _get_locale(language: Language) -> str:
-    return language.code.replace("-", "_")
 
 
 @cache
 def _compile_number_pattern(language: Language) -> regex.Pattern[str]:
-    group_symbol = get_group_symbol(_get_locale(language))
+    group_symbol = get_group_symbol(language.locale_identifier)
     separator = f"[{' ' if group_symbol.isspace() else group_symbol}{_NO_BREAK_SPACES}]"
     integer_forms = [
         rf"(?<!\d{separator})[1-9]\d{{0,2}}(?:{separator}\d{{3}})+(?! \d)",
@@ -107,7 +75,7 @@ def _read_number(match: regex.Match[str], language: Language) -> str:
             reading += f" {separator_word} {_read_digits(fraction, subtag)}"
         else:
             reading += match["point"] + fraction
-    if subtag in _CHINESE_CURRENCY_NAMES:
+    if subtag in _CHINESE_SUBTAGS:
         return reading.replace(" ", "")
     # A spelled number must not merge with an adjacent word, such as the unit in "5km".
     return reading if reading[0].isdigit() else f" {reading} "
@@ -123,7 +91,7 @@ def _read_integer(integer: str, subtag: str) -> str:
         return _read_digits(digits, subtag)
     if int(digits) < _MIN_SPELLED_VALUES[subtag]:
         return digits
-    words = _load_spelling_rules(subtag).format_number(int(digits)).text
+    words = load_spelling_rules(subtag).format_number(int(digits)).text
     # The Belarusian rules have a Latin "i" in their word for one.
     return words.replace("i", "і") if subtag == "be" else words
 
@@ -133,11 +101,9 @@ def _read_digits(digits: str, subtag: str) -> str:
 
 
 def _rewrite_chinese_units(text: str, language: Language) -> str:
-    """Apply the readings that depend on a unit: currencies, percentages, quantities and years."""
+    """Apply the readings that depend on a unit: percentages, quantities and years."""
     subtag = language.primary_subtag
     amount = r"(\d++(?:[.,]\d++)*+[万萬亿億]?)"
-    for symbol, name in _CHINESE_CURRENCY_NAMES[subtag].items():
-        text = regex.sub(rf"{regex.escape(symbol)} ?{amount}?", rf"\1{name}", text)
     text = regex.sub(rf"(?<![\d.,]){amount} ?[%％]", r"百分之\1", text)
     text = regex.sub(
         rf"(?<![\d.,第])2(?=[{_CHINESE_MEASURE_WORDS}])", "两" if subtag == "zh" else "兩", text
@@ -147,8 +113,3 @@ def _rewrite_chinese_units(text: str, language: Language) -> str:
         lambda match: _read_digits(match[0], subtag).replace(" ", ""),
         text,
     )
-
-
-@cache
-def _load_spelling_rules(subtag: str) -> RbnfEngine:
-    return RbnfEngine.for_language(subtag)

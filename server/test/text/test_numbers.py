@@ -37,6 +37,7 @@ EQUIVALENT_NUMBERS = {
         ("It is the 3rd street.", "È la terza strada.", "it-IT"),
         ("With 5 friends.", "С пятью друзьями.", "ru-RU"),
         ("I stay for a week.", "1週間滞在します。", "ja-JP"),
+        ("It takes half an hour.", "30分かかります。", "ja-JP"),
         ("On March 5.", "3月5日に。", "ja-JP"),
         ("3 tickets.", "표 세 장이요.", "ko-KR"),
         ("I need 5 tickets.", "আমার পাঁচটি টিকিট দরকার।", "bn-BD"),

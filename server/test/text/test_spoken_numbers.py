@@ -44,7 +44,7 @@ def test_group_separators_are_removed(code, text, expected):
 @pytest.mark.parametrize(
     ("code", "text"),
     [
-        ("en-US", "It costs $377.70, or 1, 2 or 3 at 10:30."),
+        ("en-US", "It costs 377.70, or 1, 2 or 3 at 10:30."),
         ("de-DE", "1,500 kg am 3.10.2025"),
         ("fr-FR", "0655 500 118"),
         ("fr-FR", "555 123 4567"),
@@ -72,9 +72,15 @@ def test_decimal_separator_is_named_where_espeak_omits_it(code, text, expected):
         ("ru-RU", "20 €", "20 евро"),
         ("zh-CN", "€1,500", "一千五百欧元"),
         ("ko-KR", "$", "미국 달러"),
+        ("es-ES", "Son €12,50 hoy", "Son 12,50 euros hoy"),
+        ("es-ES", "€5 millones", "5 millones euros"),
+        ("es-ES", "20 € 50", "20 euros 50"),
+        ("es-MX", "$1,250.99.", "1250.99$."),
+        ("pt-BR", "R$ 12", "R$ 12"),
+        ("zh-CN", "¥2万5千", "两万五千元"),
     ],
 )
-def test_currency_symbols_are_named(code, text, expected):
+def test_currency_is_named_after_its_amount(code, text, expected):
     assert rewrite(text, code) == expected
 
 
@@ -84,6 +90,7 @@ def test_currency_symbols_are_named(code, text, expected):
         ("50%", "百分之五十"),
         ("1998年", "一九九八年"),
         ("2个", "两个"),
+        ("2:30", "两点三十分"),
         ("第2个", "第二个"),
         ("13912345678", "一三九一二三四五六七八"),
     ],
