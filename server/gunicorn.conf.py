@@ -1,5 +1,8 @@
 """gunicorn's settings. WEB_CONCURRENCY sets the number of worker processes (default 1)."""
 
+import ctypes
+import os
+import platform
 import signal
 import threading
 from types import FrameType
@@ -12,6 +15,9 @@ from tablemate.config import MAX_REQUEST_LINE_BYTES, Settings, read_settings
 # For requests that use no engine, such as /health and /v1/entitlement.
 SPARE_THREAD_COUNT = 32
 WORK_QUEUE_COUNT = 2
+MALLOC_ARENA_COUNT = 2
+# The parameter of mallopt(3).
+M_ARENA_MAX = -8
 
 settings = read_settings(Settings)
 engine_request_capacity = settings.engine_thread_count + settings.engine_queue_size
@@ -39,6 +45,10 @@ control_socket_disable = True
 def on_starting(arbiter: Arbiter) -> None:
     if arbiter.cfg.workers > 1 and not settings.redis_url:
         raise SystemExit("Set REDIS_URL: several workers share events and rate limits through it.")
+    # By default, glibc has up to eight heaps per core, and each keeps the largest audio buffers
+    # that its threads have freed. The workers inherit this limit.
+    if platform.libc_ver()[0] == "glibc" and "MALLOC_ARENA_MAX" not in os.environ:
+        ctypes.CDLL(None).mallopt(M_ARENA_MAX, MALLOC_ARENA_COUNT)
 
 
 def post_worker_init(worker: Worker) -> None:
