@@ -12,8 +12,8 @@ from tablemate.engines.interfaces import EngineError
 from tablemate.engines.transcription.transcripts import (
     clean_transcript,
     collapse_loops,
-    has_loop,
     join_transcripts,
+    may_have_loop,
 )
 from tablemate.languages import Language
 
@@ -91,7 +91,7 @@ class SegmentingTranscriber:
         Either fault loses the words after it, and seldom recurs on a different span of audio.
         """
         text = self._recognize(segment, language, deadline)
-        if (not text or has_loop(text)) and segment.duration_seconds >= MIN_RETRY_SECONDS:
+        if (not text or may_have_loop(text)) and segment.duration_seconds >= MIN_RETRY_SECONDS:
             texts = (self._recognize(part, language, deadline) for part in segment.split_at_pause())
             return join_transcripts(map(collapse_loops, texts), language)
         return collapse_loops(text)

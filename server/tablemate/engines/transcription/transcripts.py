@@ -11,6 +11,8 @@ from tablemate.languages import Language
 # People repeat themselves ("No, no, no!"). A repetition is a decoder loop only past these sizes.
 MIN_LOOP_REPETITION_COUNT = 12
 MIN_LOOP_LENGTH = 72
+# A shorter one can be either. It is never collapsed, but is worth recognizing again.
+MIN_SUSPECTED_LOOP_LENGTH = 36
 
 # Models that learned from subtitles describe sounds: "[BLANK_AUDIO]", "(música)", "♪".
 _SOUND_DESCRIPTION = regex.compile(r"\[[^\]]*\]|^\s*[(（*][^)）*]*[)）*]\s*$|[♪♫]")
@@ -31,8 +33,9 @@ def clean_transcript(text: str) -> str:
     return text if _LETTER_OR_DIGIT.search(text) else ""
 
 
-def has_loop(text: str) -> bool:
-    return collapse_loops(text) != text
+def may_have_loop(text: str) -> bool:
+    lengths = (len(match[0]) for match in _REPETITION.finditer(f"{text} "))
+    return max(lengths, default=0) >= MIN_SUSPECTED_LOOP_LENGTH or collapse_loops(text) != text
 
 
 def collapse_loops(text: str) -> str:

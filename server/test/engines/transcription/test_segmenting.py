@@ -83,6 +83,13 @@ def test_a_loop_that_recurs_is_collapsed():
     assert transcribe(recognizer, load_speech(BECKETT_SPEECH)) == "Where is the station? Is it far?"
 
 
+def test_a_suspected_loop_is_recognized_again_and_never_collapsed():
+    repetition = "I am so sorry, I am so sorry, I am so sorry,"
+    recognizer = create_scripted_recognizer(repetition, repetition, "it broke.")
+
+    assert transcribe(recognizer, load_speech()) == f"{repetition} it broke."
+
+
 def test_a_real_repetition_is_kept():
     assert transcribe(create_scripted_recognizer("No, no, no!"), load_speech()) == "No, no, no!"
 
