@@ -59,19 +59,32 @@ function createFakePermission() {
   return permission;
 }
 
+/** The limit of SQLite's variables in one statement, up to Android 11. */
+const MAX_KEYS_PER_CALL = 999;
+
+function assertKeyCount(keys: string[]): void {
+  if (keys.length > MAX_KEYS_PER_CALL) {
+    throw new Error('too many SQL variables');
+  }
+}
+
 export function createFakeStorage() {
   const items = new Map<string, string>();
   return mockMethods({
     items,
     getItem: async (key: string) => items.get(key) ?? null,
-    getMany: async (keys: string[]) =>
-      Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
+    async getMany(keys: string[]) {
+      assertKeyCount(keys);
+      return Object.fromEntries(keys.map(key => [key, items.get(key) ?? null]));
+    },
     getAllKeys: async () => [...items.keys()],
     async setItem(key: string, value: string) {
       items.set(key, value);
     },
-    removeMany: async (keys: string[]) =>
-      keys.forEach(key => items.delete(key)),
+    async removeMany(keys: string[]) {
+      assertKeyCount(keys);
+      keys.forEach(key => items.delete(key));
+    },
   });
 }
 

@@ -7,6 +7,10 @@ const LANGUAGES_BY_CODE = new Map(
   LANGUAGES.map(language => [language.code, language]),
 );
 
+export function isLanguageCode(code: string): boolean {
+  return LANGUAGES_BY_CODE.has(code);
+}
+
 export function getLanguage(code: string): LanguageOption {
   const language = LANGUAGES_BY_CODE.get(code);
   if (!language) {

@@ -1,5 +1,6 @@
-import {z} from 'zod';
-import {LANGUAGES} from '../../utils/languages';
+// Metro does no tree shaking, and every Zod 4 entry point imports all of its locales.
+import {z} from 'zod/v3';
+import {isLanguageCode} from '../../utils/languages';
 
 /**
  * Every stored value is the JSON of `{version, data}`. A change that an
@@ -14,12 +15,12 @@ export const envelopeSchema = z.object({
 
 const timestamp = z.number();
 const seconds = z.number().nonnegative();
-const languageCode = z.enum(LANGUAGES.map(({code}) => code));
+const languageCode = z.string().refine(isLanguageCode);
 
 export const settingsSchema = z
   .object({
     historyEnabled: z.boolean(),
-    retentionDays: z.literal([1, 7, 30]),
+    retentionDays: z.union([z.literal(1), z.literal(7), z.literal(30)]),
     defaultInputMode: z.enum(['tap', 'hold']),
     onboarded: z.boolean(),
     langA: languageCode,

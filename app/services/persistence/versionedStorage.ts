@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type {ZodType} from 'zod';
+import type {ZodType, ZodTypeDef} from 'zod/v3';
 import type {SaveResult} from '../../types/settings';
 import type {KeyValueStorage} from '../storage';
 import {envelopeSchema, FORMAT_VERSION} from './schemas';
@@ -11,17 +11,21 @@ export type ReadResult<Value> =
 export type Entry = [key: string, value: unknown];
 
 type KeyFilter = (key: string) => boolean;
+type Schema<Value> = ZodType<Value, ZodTypeDef, unknown>;
+
+/** AsyncStorage binds each key to a SQLite variable, and Android 11 and earlier allow 999. */
+const MAX_BATCH_SIZE = 500;
 
 /**
  * Validated, versioned values. Operations run in the order of their calls, so
  * a removal is never undone by an earlier write. None of them rejects.
  */
 export interface VersionedStorage {
-  read<Value>(key: string, schema: ZodType<Value>): Promise<ReadResult<Value>>;
+  read<Value>(key: string, schema: Schema<Value>): Promise<ReadResult<Value>>;
   /** Returns the readable values whose keys match, in the order of the keys. */
   readMatching<Value>(
     isMatch: KeyFilter,
-    schema: ZodType<Value>,
+    schema: Schema<Value>,
   ): Promise<Value[]>;
   /** Writes `entries` in order and stops at the first failure. */
   write(...entries: Entry[]): Promise<SaveResult>;
@@ -30,7 +34,7 @@ export interface VersionedStorage {
 
 function decodeValue<Value>(
   json: string | null,
-  schema: ZodType<Value>,
+  schema: Schema<Value>,
 ): ReadResult<Value> {
   if (json === null) {
     return {status: 'missing'};
@@ -54,8 +58,18 @@ export function createVersionedStorage(
       () => 'saveFailed',
     );
 
-  const findKeys = async (isMatch: KeyFilter) =>
-    (await storage.getAllKeys()).filter(isMatch).sort();
+  async function findKeyBatches(isMatch: KeyFilter): Promise<string[][]> {
+    const keys = (await storage.getAllKeys()).filter(isMatch).sort();
+    const length = Math.ceil(keys.length / MAX_BATCH_SIZE);
+    return Array.from({length}, (_, index) =>
+      keys.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+    );
+  }
+
+  async function readBatch(keys: string[]): Promise<Array<string | null>> {
+    const jsonByKey = await storage.getMany(keys);
+    return keys.map(key => jsonByKey[key]);
+  }
 
   return {
     read: (key, schema) =>
@@ -66,10 +80,10 @@ export function createVersionedStorage(
 
     readMatching: (isMatch, schema) =>
       enqueue(async () => {
-        const keys = await findKeys(isMatch);
-        const jsonByKey = keys.length > 0 ? await storage.getMany(keys) : {};
-        return keys
-          .map(key => decodeValue(jsonByKey[key], schema))
+        const batches = await findKeyBatches(isMatch);
+        return (await Promise.all(batches.map(readBatch)))
+          .flat()
+          .map(json => decodeValue(json, schema))
           .flatMap(result => (result.status === 'found' ? [result.value] : []));
       }).catch(() => []),
 
@@ -83,8 +97,7 @@ export function createVersionedStorage(
 
     removeMatching: isMatch =>
       enqueueChange(async () => {
-        const keys = await findKeys(isMatch);
-        if (keys.length > 0) {
+        for (const keys of await findKeyBatches(isMatch)) {
           await storage.removeMany(keys);
         }
       }),
