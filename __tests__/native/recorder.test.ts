@@ -67,6 +67,25 @@ describe('stop', () => {
     });
   });
 
+  it.each([-3_600_000, 3_600_000])(
+    'measures the same duration if the clock changes by %d ms',
+    async clockShiftMs => {
+      const {recorder, startRecording} = createAudio();
+      await startRecording();
+      await advanceTime(3000);
+      jest.setSystemTime(Date.now() + clockShiftMs);
+      expect(await recorder.stop()).toMatchObject({durationSeconds: 3});
+    },
+  );
+
+  it('can be followed by a start before it has resolved', async () => {
+    const {recorder, sound, startRecording} = createAudio();
+    await startRecording();
+    const [recording] = await Promise.all([recorder.stop(), startRecording()]);
+    expect(recording).not.toBeNull();
+    expect(sound.isRecording).toBe(true);
+  });
+
   it('waits for a late start and then releases the microphone', async () => {
     const {recorder, sound} = createAudio();
     sound.startDelayMs = 2000;

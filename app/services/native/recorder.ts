@@ -4,6 +4,9 @@ import {createCacheDirectory} from './cacheDirectory';
 import {createDeferred, type Deferred} from './deferred';
 import type {Sound, SoundQueue} from './soundQueue';
 
+/** React Native provides this global, but not its type. */
+declare const performance: {now(): number};
+
 /** AAC at 22.05 kHz, mono. Numeric settings can arrive corrupted in an iOS release build. */
 const AUDIO_SETTINGS = {AudioQuality: 'low'} as const;
 const IS_METERING_ENABLED = true;
@@ -65,11 +68,12 @@ export function createRecorder(
         throw error;
       });
     // Metering events also report a position, but iOS suspends them during a scroll.
-    const startedAt = Date.now();
+    // Unlike `Date.now`, this clock is monotonic.
+    const startedAt = performance.now();
     onStarted();
 
     await stopRequest.promise;
-    const durationSeconds = (Date.now() - startedAt) / 1000;
+    const durationSeconds = (performance.now() - startedAt) / 1000;
     if (await stopRecorder(sound)) {
       return {uri, durationSeconds};
     }
