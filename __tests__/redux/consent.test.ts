@@ -73,8 +73,8 @@ describe('consent', () => {
   test('has features derived from the next turn, then stored and sent', async () => {
     const app = await launchConversation();
     await choose(app, 'B', 'temporary');
-    await app.speak('B');
-    await app.speak('B');
+    await app.speakTurn('B');
+    await app.speakTurn('B');
 
     expect(getTurnRequests(app)).toMatchObject([
       {matchVoice: true, voiceFeatures: null},
@@ -89,8 +89,8 @@ describe('consent', () => {
   test('of one side does not apply to the other', async () => {
     const app = await launchConversation();
     await choose(app, 'B', 'temporary');
-    await app.speak('B');
-    await app.speak('A');
+    await app.speakTurn('B');
+    await app.speakTurn('A');
 
     expect(getTurnRequests(app)[1]).toMatchObject(NO_VOICE);
   });
@@ -99,8 +99,8 @@ describe('consent', () => {
     const myVoice = buildMyVoiceProfile();
     const app = await launchConversation({myVoice});
     await choose(app, 'A', 'myVoice');
-    await app.speak('A');
-    await app.type('A', 'Hello');
+    await app.speakTurn('A');
+    await app.typeTurn('A', 'Hello');
 
     expect(getTurnRequests(app)[0].voiceFeatures).toEqual(myVoice.features);
     expect(app.api.translateText.mock.calls[0][1].voiceFeatures).toEqual(
@@ -110,7 +110,7 @@ describe('consent', () => {
 
   test('is not implied by having a My Voice profile', async () => {
     const app = await launchConversation({myVoice: buildMyVoiceProfile()});
-    await app.speak('A');
+    await app.speakTurn('A');
 
     expect(getTurnRequests(app)).toMatchObject([NO_VOICE]);
   });
@@ -140,7 +140,7 @@ describe('revoking', () => {
   test('applies to the automatic retry', async () => {
     const app = await launchWithBothConsenting();
     app.api.submitTurn.mockResolvedValueOnce({ok: false, problem: 'network'});
-    await app.speak('A');
+    await app.speakTurn('A');
     await choose(app, 'A', 'standard');
     await advanceTime(3000);
 
@@ -151,7 +151,7 @@ describe('revoking', () => {
     const app = await launchConversation();
     await choose(app, 'B', 'temporary');
     const respond = deferNextResult(app.api.submitTurn);
-    await app.speak('B');
+    await app.speakTurn('B');
     await choose(app, 'B', 'standard');
     await respond();
 
@@ -163,7 +163,7 @@ describe('revoking', () => {
     const app = await launchConversation();
     await choose(app, 'B', 'temporary');
     const respond = deferNextResult(app.api.submitTurn);
-    await app.speak('B');
+    await app.speakTurn('B');
     await choose(app, 'B', 'standard');
     await choose(app, 'B', 'temporary');
     await respond();
@@ -173,8 +173,8 @@ describe('revoking', () => {
 
   test('makes the playing and the queued turns play in the standard voice', async () => {
     const app = await launchWithBothConsenting();
-    await app.speak('A');
-    await app.type('A', 'Two');
+    await app.speakTurn('A');
+    await app.typeTurn('A', 'Two');
     await choose(app, 'A', 'standard');
     await app.finishPlayback();
 
@@ -187,7 +187,7 @@ describe('revoking', () => {
 
   test('while a replay is loading keeps its matched audio from playing', async () => {
     const app = await launchWithBothConsenting();
-    const turnId = await app.speak('A');
+    const turnId = await app.speakTurn('A');
     app.player.play.mockClear();
     const respond = deferNextResult(app.api.createSpeech);
     app.dispatch(replayTurn({turnId, side: 'B'}));
@@ -228,6 +228,16 @@ describe('temporary profiles', () => {
     await advanceTime(1);
     expect(getStoredProfiles(app)).toEqual([]);
     expect(getVoiceModes(app)).toEqual(['standard', 'standard']);
+  });
+
+  test('that are created after the pause timeout survive Resume', async () => {
+    const app = await launchWithBothConsenting();
+    app.dispatch(pauseConversation());
+    await advanceTime(3 * HOUR_MS);
+    app.dispatch(chooseVoice({side: 'B', voiceMode: 'temporary'}));
+    app.dispatch(resumeConversation());
+
+    expect(getVoiceModes(app)).toEqual(['standard', 'temporary']);
   });
 
   test('survive a shorter pause', async () => {

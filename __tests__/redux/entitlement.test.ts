@@ -68,7 +68,7 @@ describe('balance', () => {
 
   test('drops by what the server billed for a turn', async () => {
     const app = await launchConversation();
-    await app.speak('A', 3.2);
+    await app.speakTurn('A', 3.2);
 
     expect(app.select(selectBalance).seconds).toBe(296);
   });
@@ -137,8 +137,8 @@ describe('responses out of order', () => {
   test('an older turn response does not raise the balance', async () => {
     const app = await launchConversation();
     const respondToFirst = deferNextResult(app.api.submitTurn);
-    await app.speak('A', 4);
-    await app.speak('B', 6);
+    await app.speakTurn('A', 4);
+    await app.speakTurn('B', 6);
     await respondToFirst();
 
     expect(app.select(selectBalance).seconds).toBe(290);
@@ -147,9 +147,9 @@ describe('responses out of order', () => {
   test('a turn that was sent first but billed last lowers the balance', async () => {
     const app = await launchConversation();
     const respondToFirst = deferNextResult(app.api.submitTurn);
-    await app.speak('A', 4);
+    await app.speakTurn('A', 4);
     app.server.entitlement = buildEntitlement();
-    await app.speak('B', 6);
+    await app.speakTurn('B', 6);
     app.server.entitlement = buildEntitlement({freeSecondsLeft: 290});
     await respondToFirst(
       succeed(buildTurnResponse({entitlement: app.server.entitlement})),
@@ -161,7 +161,7 @@ describe('responses out of order', () => {
   test('a late 402 does not remove a purchase', async () => {
     const app = await launchConversation();
     const respond = deferNextResult(app.api.submitTurn);
-    await app.speak('A');
+    await app.speakTurn('A');
     app.server.entitlement = buildPassEntitlement();
     await app.dispatch(refreshEntitlement());
     await respond({ok: false, problem: 'outOfMinutes'});

@@ -51,7 +51,7 @@ async function readAfterRelaunch(app: TestApp) {
 describe('saving', () => {
   test('with history off, no conversation is written', async () => {
     const app = await launchConversation();
-    await app.speak('A');
+    await app.speakTurn('A');
     await app.dispatch(endConversation());
 
     const writtenKeys = app.storage.setItem.mock.calls.map(([key]) => key);
@@ -61,8 +61,8 @@ describe('saving', () => {
 
   test('each turn is saved as it completes, so a force-quit loses nothing', async () => {
     const app = await launchConversation(HISTORY_ON);
-    await app.type('B', 'こんにちは');
-    await app.speak('A');
+    await app.typeTurn('B', 'こんにちは');
+    await app.speakTurn('A');
 
     expect(await readAfterRelaunch(app)).toMatchObject({
       summary: {
@@ -77,7 +77,7 @@ describe('saving', () => {
 
   test('an edit replaces the saved turn', async () => {
     const app = await launchConversation(HISTORY_ON);
-    app.dispatch(editTurn({turnId: await app.speak('A'), text: 'Hello'}));
+    app.dispatch(editTurn({turnId: await app.speakTurn('A'), text: 'Hello'}));
     await advanceTime();
 
     expect((await readAfterRelaunch(app)).turns).toMatchObject([
@@ -87,7 +87,7 @@ describe('saving', () => {
 
   test('a back translation is not written', async () => {
     const app = await launchConversation(HISTORY_ON);
-    await app.dispatch(translateBack(await app.type('A', 'Hello')));
+    await app.dispatch(translateBack(await app.typeTurn('A', 'Hello')));
     await app.dispatch(endConversation());
 
     expect([...app.storage.items.values()].join()).not.toContain('[en-US]');
@@ -96,7 +96,7 @@ describe('saving', () => {
   test('the words of a turn in flight at End are saved as a failed turn', async () => {
     const app = await launchConversation(HISTORY_ON);
     deferNextResult(app.api.translateText);
-    await app.type('A', 'Goodbye');
+    await app.typeTurn('A', 'Goodbye');
     await app.dispatch(endConversation());
 
     expect(app.select(selectEndSummary)?.transcript).toBe('saved');
@@ -116,12 +116,12 @@ describe('saving', () => {
   test('a turn discarded late does not move later turns between pages', async () => {
     const app = await launchConversation(HISTORY_ON);
     const respond = deferNextResult(app.api.submitTurn);
-    await app.speak('A');
+    await app.speakTurn('A');
     for (let index = 0; index < TURNS_PER_PAGE + 2; index += 1) {
-      await app.type('A', `Line ${index}`);
+      await app.typeTurn('A', `Line ${index}`);
     }
     await respond(succeed({silence: true}));
-    await app.type('A', 'Last line');
+    await app.typeTurn('A', 'Last line');
 
     expect((await readAfterRelaunch(app)).turns).toEqual(app.getTurns());
   });
@@ -130,11 +130,11 @@ describe('saving', () => {
     const app = await launchConversation(HISTORY_ON);
     app.dispatch(textOnlyChanged({side: 'B', textOnly: true}));
     for (let index = 1; index < 500; index += 1) {
-      await app.type('A', `Line ${index}`);
+      await app.typeTurn('A', `Line ${index}`);
     }
     const earlierTurns = app.getTurns();
     app.storage.setItem.mockClear();
-    await app.type('A', 'Line 500');
+    await app.typeTurn('A', 'Line 500');
 
     const [, [, pageJson], ...otherWrites] = app.storage.setItem.mock.calls;
     expect(JSON.parse(pageJson).data).toHaveLength(TURNS_PER_PAGE);
@@ -149,7 +149,7 @@ describe('saving', () => {
   test('a full store is reported, and the conversation goes on', async () => {
     const app = await launchConversation(HISTORY_ON);
     app.storage.setItem.mockRejectedValue(new Error('SQLITE_FULL'));
-    await app.speak('A');
+    await app.speakTurn('A');
     expect(app.getLastTurn().status).toBe('done');
     expect(app.select(selectNotice, 'A')).toBe('saveFailed');
 
@@ -160,7 +160,7 @@ describe('saving', () => {
   test('End saves a turn whose own save had failed', async () => {
     const app = await launchConversation(HISTORY_ON);
     app.storage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
-    await app.type('A', 'Hello');
+    await app.typeTurn('A', 'Hello');
     await app.dispatch(endConversation());
 
     expect((await readAfterRelaunch(app)).turns).toHaveLength(1);
@@ -234,7 +234,7 @@ describe('listing and deleting', () => {
 
   test('the End summary no longer offers a transcript that was deleted', async () => {
     const app = await launchConversation(HISTORY_ON);
-    await app.speak('A');
+    await app.speakTurn('A');
     await app.dispatch(endConversation());
     await app.dispatch(deleteAllConversations());
 

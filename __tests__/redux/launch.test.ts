@@ -77,7 +77,7 @@ describe('every launch', () => {
   test('deletes the recordings of a killed process', async () => {
     const app = await launchConversation();
     deferNextResult(app.api.submitTurn);
-    await app.speak('A');
+    await app.speakTurn('A');
     app.shutDown();
     await launchStore({services: app.services});
 
@@ -183,7 +183,7 @@ describe('a corrupt store', () => {
       method.mockRejectedValue(new Error('SQLITE_CORRUPT'));
     }
     const app = await launchConversation({services});
-    await app.speak('A');
+    await app.speakTurn('A');
 
     expect(app.getLastTurn().status).toBe('done');
   });

@@ -22,7 +22,7 @@ installFakeTimers();
 describe('speak button', () => {
   test('recording starts on press, in the language of that side', async () => {
     const app = await launchConversation();
-    await app.press('B');
+    await app.pressButton('B');
 
     expect(app.recorder.start).toHaveBeenCalledWith('ja-JP');
     expect(app.select(selectSpeakState, 'B')).toBe('recording');
@@ -31,22 +31,22 @@ describe('speak button', () => {
 
   test('in tap mode a short press records until the next tap', async () => {
     const app = await launchConversation();
-    await app.tap('A');
+    await app.tapButton('A');
     await advanceTime(10_000);
     expect(app.recorder.isRecording).toBe(true);
 
-    await app.tap('A');
+    await app.tapButton('A');
     expect(app.recorder.isRecording).toBe(false);
     expect(app.getLastTurn().status).toBe('done');
   });
 
   test('in tap mode a long press ends on release', async () => {
     const app = await launchConversation();
-    await app.press('B');
+    await app.pressButton('B');
     await advanceTime(3000);
     expect(app.select(selectActiveRecording)?.endsOnRelease).toBe(true);
 
-    await app.release('B');
+    await app.releaseButton('B');
     expect(app.getLastTurn()).toMatchObject({side: 'B', status: 'done'});
   });
 
@@ -54,7 +54,7 @@ describe('speak button', () => {
     const app = await launchConversation({
       settings: {defaultInputMode: 'hold'},
     });
-    await app.tap('A');
+    await app.tapButton('A');
 
     expect(app.recorder.isRecording).toBe(false);
   });
@@ -65,7 +65,7 @@ describe('speak button', () => {
     });
     app.dispatch(toggleRecording('A'));
     await advanceTime(3000);
-    await app.release('A');
+    await app.releaseButton('A');
     expect(app.recorder.isRecording).toBe(true);
 
     app.dispatch(toggleRecording('A'));
@@ -77,8 +77,8 @@ describe('speak button', () => {
     const app = await launchConversation({
       settings: {defaultInputMode: 'hold'},
     });
-    await app.press('A');
-    await app.tap('B');
+    await app.pressButton('A');
+    await app.tapButton('B');
 
     expect(app.select(selectSpeakState, 'A')).toBe('recording');
     expect(app.select(selectSpeakState, 'B')).toBe('waiting');
@@ -88,9 +88,9 @@ describe('speak button', () => {
 
   test('haptics mark the start, a refusal and the stop', async () => {
     const app = await launchConversation();
-    await app.tap('A');
-    await app.tap('B');
-    await app.tap('A');
+    await app.tapButton('A');
+    await app.tapButton('B');
+    await app.tapButton('A');
 
     expect(app.device.triggerHaptic.mock.calls.flat()).toEqual([
       'recordingStarted',
@@ -99,16 +99,18 @@ describe('speak button', () => {
     ]);
   });
 
-  test('the next recording waits until the recorder has stopped', async () => {
+  test('a press while the recorder is stopping loses neither turn', async () => {
     const app = await launchConversation();
     const finishStop = deferNextResult(app.recorder.stop);
-    await app.speak('A');
-    await app.tap('B');
-    expect(app.recorder.start).toHaveBeenCalledTimes(1);
-
+    await app.speakTurn('A');
+    await app.tapButton('B');
     await finishStop();
-    expect(app.recorder.start).toHaveBeenCalledTimes(2);
-    expect(app.getLastTurn()).toMatchObject({side: 'A', status: 'done'});
+    await app.tapButton('B');
+
+    expect(app.getTurns()).toMatchObject([
+      {side: 'A', status: 'done'},
+      {side: 'B', status: 'done'},
+    ]);
   });
 });
 
@@ -120,7 +122,7 @@ describe('recording length', () => {
     const app = await launchConversation({
       entitlement: buildEntitlement({freeSecondsLeft}),
     });
-    await app.tap('A');
+    await app.tapButton('A');
     await advanceTime(seconds * 1000 - 1);
     expect(app.recorder.isRecording).toBe(true);
 
@@ -130,9 +132,9 @@ describe('recording length', () => {
 
   test('the limit of a finished recording does not stop the next one', async () => {
     const app = await launchConversation();
-    await app.speak('A');
+    await app.speakTurn('A');
     await advanceTime(50_000);
-    await app.tap('B');
+    await app.tapButton('B');
     await advanceTime(20_000);
 
     expect(app.recorder.isRecording).toBe(true);
@@ -140,9 +142,9 @@ describe('recording length', () => {
 
   test('a clock change neither ends a recording nor makes a tap a long press', async () => {
     const app = await launchConversation();
-    await app.press('A');
+    await app.pressButton('A');
     shiftClock(HOUR_MS);
-    await app.release('A');
+    await app.releaseButton('A');
     await advanceTime(1000);
 
     expect(app.recorder.isRecording).toBe(true);
@@ -150,7 +152,7 @@ describe('recording length', () => {
 
   test('a recording under 0.5 s is discarded and not sent', async () => {
     const app = await launchConversation();
-    await app.speak('A', 0.49);
+    await app.speakTurn('A', 0.49);
 
     expect(app.api.submitTurn).not.toHaveBeenCalled();
     expect(app.getTurns()).toEqual([]);
@@ -159,7 +161,7 @@ describe('recording length', () => {
 
   test('a recording of 0.5 s is sent', async () => {
     const app = await launchConversation();
-    await app.speak('A', 0.5);
+    await app.speakTurn('A', 0.5);
 
     expect(app.getLastTurn().status).toBe('done');
   });
@@ -169,9 +171,9 @@ describe('recorder faults', () => {
   test('a release before the recorder has started stops it and sends nothing', async () => {
     const app = await launchConversation();
     const finishStart = deferNextResult(app.recorder.start);
-    await app.press('A');
+    await app.pressButton('A');
     await advanceTime(1000);
-    await app.release('A');
+    await app.releaseButton('A');
     await advanceTime(1000);
     await finishStart();
 
@@ -184,19 +186,19 @@ describe('recorder faults', () => {
   test('a recorder that cannot start is reported, and the next press works', async () => {
     const app = await launchConversation();
     app.recorder.start.mockRejectedValueOnce(new Error('Microphone in use'));
-    await app.tap('A');
+    await app.tapButton('A');
     expect(app.select(selectNotice, 'A')).toBe('recorderFailed');
 
-    await app.speak('A');
+    await app.speakTurn('A');
     expect(app.getLastTurn().status).toBe('done');
   });
 
   test('a long recording that yields no audio is reported', async () => {
     const app = await launchConversation();
     app.recorder.stop.mockRejectedValueOnce(new Error('stop failed'));
-    await app.press('B');
+    await app.pressButton('B');
     await advanceTime(5000);
-    await app.release('B');
+    await app.releaseButton('B');
 
     expect(app.select(selectNotice, 'B')).toBe('recorderFailed');
     expect(app.getTurns()).toEqual([]);
@@ -204,7 +206,7 @@ describe('recorder faults', () => {
 
   test('a phone call makes a failed turn whose words Retry sends', async () => {
     const app = await launchConversation();
-    await app.tap('A');
+    await app.tapButton('A');
     app.lifecycle.setActive(false);
     await advanceTime();
     expect(app.recorder.isRecording).toBe(false);
@@ -221,7 +223,7 @@ describe('locked speak buttons', () => {
   test('offline, nobody can speak or type until the connection returns', async () => {
     const app = await launchConversation();
     app.network.setOnline(false);
-    await app.tap('A');
+    await app.tapButton('A');
     expect(app.select(selectSpeakState, 'A')).toBe('offline');
     expect(app.select(selectCanType)).toBe(false);
     expect(app.recorder.start).not.toHaveBeenCalled();
@@ -234,7 +236,7 @@ describe('locked speak buttons', () => {
     const services = createFakeServices();
     services.microphonePermission.status = 'denied';
     const app = await launchConversation({services});
-    await app.type('A', 'Two tickets, please.');
+    await app.typeTurn('A', 'Two tickets, please.');
 
     expect(app.select(selectSpeakState, 'A')).toBe('microphoneDenied');
     expect(app.getLastTurn()).toMatchObject({

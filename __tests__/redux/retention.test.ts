@@ -66,6 +66,17 @@ test('expired conversations are deleted on return to a suspended app', async () 
   expect(app.getStoredKeys('history/')).toEqual([]);
 });
 
+test('1,000 expired conversations are deleted at once', async () => {
+  const app = await launchStore({
+    settings: {retentionDays: 1},
+    conversations: Array.from({length: 1000}, (_, index) =>
+      buildConversation(`session-${index}`, 2 * DAY_MS),
+    ),
+  });
+
+  expect(app.getStoredKeys('history/')).toEqual([]);
+});
+
 test('a shorter retention applies at once', async () => {
   const app = await launchWithAge(2 * DAY_MS, 7);
   await app.dispatch(setRetentionDays(1));
@@ -83,7 +94,7 @@ test('the open conversation is not deleted', async () => {
   const app = await launchConversation({
     settings: {historyEnabled: true, retentionDays: 1},
   });
-  await app.speak('A');
+  await app.speakTurn('A');
   shiftClock(2 * DAY_MS);
   await advanceTime(HOUR_MS);
 

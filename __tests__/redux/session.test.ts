@@ -62,7 +62,7 @@ describe('Start', () => {
     const initialSide = app.select(selectSideState, 'B');
     app.dispatch(speedChanged({side: 'B', speed: 2}));
     app.dispatch(chooseVoice({side: 'B', voiceMode: 'temporary'}));
-    await app.speak('B');
+    await app.speakTurn('B');
     await app.dispatch(endConversation());
     app.dispatch(startConversation());
 
@@ -86,7 +86,7 @@ describe('pause', () => {
   test('lets a turn in flight finish as text, without playback', async () => {
     const app = await launchConversation();
     const respond = deferNextResult(app.api.submitTurn);
-    await app.speak('A');
+    await app.speakTurn('A');
     app.dispatch(pauseConversation());
     await respond();
     app.dispatch(resumeConversation());
@@ -98,8 +98,8 @@ describe('pause', () => {
 
   test('follows from leaving the app, and stops playback and its queue', async () => {
     const app = await launchConversation();
-    await app.type('A', 'One');
-    await app.type('A', 'Two');
+    await app.typeTurn('A', 'One');
+    await app.typeTurn('A', 'Two');
     app.lifecycle.setActive(false);
     app.lifecycle.setActive(true);
     await advanceTime();
@@ -110,7 +110,7 @@ describe('pause', () => {
 
   test('allows a replay, which leaving the app stops', async () => {
     const app = await launchConversation();
-    const turnId = await app.type('A', 'One');
+    const turnId = await app.typeTurn('A', 'One');
     app.dispatch(pauseConversation());
     app.dispatch(replayTurn({turnId, side: 'A'}));
     await advanceTime();
@@ -124,7 +124,7 @@ describe('pause', () => {
 
 test('the screen stays on while a conversation is active', async () => {
   const app = await launchConversation();
-  await app.tap('A');
+  await app.tapButton('A');
   await advanceTime(45_000);
   expect(app.device.setKeepAwake.mock.calls.flat()).toEqual([true]);
 
@@ -142,8 +142,8 @@ test('the screen stays on while a conversation is active', async () => {
 describe('End', () => {
   test('reports the duration and the billed seconds, and discards the transcript', async () => {
     const app = await launchConversation();
-    await app.speak('A', 3.2);
-    await app.speak('B', 2);
+    await app.speakTurn('A', 3.2);
+    await app.speakTurn('B', 2);
     await advanceTime(90_000);
     await app.dispatch(endConversation());
 
@@ -168,8 +168,8 @@ describe('End', () => {
   test('stops the recorder and deletes every recording', async () => {
     const app = await launchConversation();
     app.api.submitTurn.mockResolvedValueOnce({ok: false, problem: 'server'});
-    await app.speak('A');
-    await app.tap('B');
+    await app.speakTurn('A');
+    await app.tapButton('B');
     await app.dispatch(endConversation());
 
     expect(app.recorder.isRecording).toBe(false);
@@ -177,10 +177,10 @@ describe('End', () => {
     expect(app.api.submitTurn).toHaveBeenCalledTimes(1);
   });
 
-  test('discards a late response, except for its balance', async () => {
+  test('keeps a late response out of the next conversation, except for its balance', async () => {
     const app = await launchConversation();
     const respond = deferNextResult(app.api.submitTurn);
-    await app.speak('A');
+    await app.speakTurn('A');
     await app.dispatch(endConversation());
     deferNextResult(app.api.getEntitlement);
     app.dispatch(startConversation());
@@ -198,7 +198,7 @@ describe('End', () => {
       ok: false,
       problem: 'network',
     });
-    await app.type('A', 'Hello');
+    await app.typeTurn('A', 'Hello');
     await app.dispatch(endConversation());
     await advanceTime(3000);
 

@@ -4,6 +4,7 @@ import {
 } from '../../app/redux/selectors/languages';
 import {selectSettings} from '../../app/redux/selectors/settings';
 import {selectMicrophonePermission} from '../../app/redux/selectors/status';
+import {openSystemSettings} from '../../app/redux/thunks/permission';
 import {
   chooseLanguage,
   completeOnboarding,
@@ -99,6 +100,25 @@ describe('microphone permission', () => {
     expect(app.select(selectMicrophonePermission)).toBe('denied');
     expect(app.select(selectSettings).onboarded).toBe(true);
   });
+
+  test.each([
+    ['granted', 0],
+    ['denied', 1],
+  ] as const)(
+    'is requested by the banner, and the answer "%s" opens the system settings %d times',
+    async (status, callCount) => {
+      const services = createFakeServices();
+      services.microphonePermission.status = 'denied';
+      services.microphonePermission.request.mockResolvedValue(status);
+      const app = await launchStore({services});
+      await app.dispatch(openSystemSettings());
+
+      expect(app.select(selectMicrophonePermission)).toBe(status);
+      expect(app.microphonePermission.openSettings).toHaveBeenCalledTimes(
+        callCount,
+      );
+    },
+  );
 
   test('is read again, without a prompt, on return to the app', async () => {
     const services = createFakeServices();

@@ -21,7 +21,7 @@ import {
 
 installFakeTimers();
 
-async function edit(app: TestApp, turnId: string, text: string) {
+async function saveEdit(app: TestApp, turnId: string, text: string) {
   app.dispatch(editTurn({turnId, text}));
   await advanceTime();
 }
@@ -29,7 +29,7 @@ async function edit(app: TestApp, turnId: string, text: string) {
 describe('typing', () => {
   test('a typed turn is trimmed, translated and not billed', async () => {
     const app = await launchConversation();
-    await app.type('B', '  こんにちは\n');
+    await app.typeTurn('B', '  こんにちは\n');
 
     expect(app.getLastTurn()).toMatchObject({
       originalText: 'こんにちは',
@@ -55,7 +55,7 @@ describe('typing', () => {
 describe('editing', () => {
   test('an edit marks the turn, translates it again, replays it and is not billed', async () => {
     const app = await launchConversation();
-    await edit(app, await app.speak('A'), 'Is this table free?');
+    await saveEdit(app, await app.speakTurn('A'), 'Is this table free?');
 
     expect(app.getLastTurn()).toMatchObject({
       edited: true,
@@ -71,7 +71,7 @@ describe('editing', () => {
 
   test('saving unchanged text changes nothing', async () => {
     const app = await launchConversation();
-    await edit(app, await app.speak('A'), 'Is this seat free? ');
+    await saveEdit(app, await app.speakTurn('A'), 'Is this seat free? ');
 
     expect(app.getLastTurn().edited).toBe(false);
     expect(app.api.translateText).not.toHaveBeenCalled();
@@ -80,7 +80,7 @@ describe('editing', () => {
   test('the old translation is neither shown nor played while an edit is pending or failed', async () => {
     const app = await launchConversation();
     const respond = deferNextResult(app.api.translateText);
-    await edit(app, await app.speak('A'), 'Hello');
+    await saveEdit(app, await app.speakTurn('A'), 'Hello');
     expect(app.getLastTurn()).not.toHaveProperty('translatedText');
     expect(app.player.playingUrl).toBeNull();
 
@@ -102,8 +102,8 @@ describe('editing', () => {
       return {ok: false, problem: 'server'};
     });
     app.api.translateText.mockResolvedValueOnce({ok: false, problem: 'server'});
-    const turnId = await app.speak('A');
-    await edit(app, turnId, 'Hello');
+    const turnId = await app.speakTurn('A');
+    await saveEdit(app, turnId, 'Hello');
     await app.dispatch(retryTurn(turnId));
 
     expect(app.getLastTurn()).toMatchObject({translatedText: '[ja-JP] Hello'});
@@ -112,10 +112,10 @@ describe('editing', () => {
 
   test('the response to an older edit is discarded', async () => {
     const app = await launchConversation();
-    const turnId = await app.speak('A');
+    const turnId = await app.speakTurn('A');
     const respondToFirstEdit = deferNextResult(app.api.translateText);
-    await edit(app, turnId, 'First');
-    await edit(app, turnId, 'Second');
+    await saveEdit(app, turnId, 'First');
+    await saveEdit(app, turnId, 'Second');
     await respondToFirstEdit();
 
     expect(app.getLastTurn()).toMatchObject({translatedText: '[ja-JP] Second'});
@@ -124,12 +124,12 @@ describe('editing', () => {
   test('an edit of the live transcript wins over the spoken turn, whose charge stands', async () => {
     const app = await launchConversation();
     const respond = deferNextResult(app.api.submitTurn);
-    const turnId = await app.speak('A');
+    const turnId = await app.speakTurn('A');
     app.serverEvents.listeners?.onTurnProgress({
       turnId,
       originalText: 'Yellow',
     });
-    await edit(app, turnId, 'Hello');
+    await saveEdit(app, turnId, 'Hello');
     await respond();
 
     expect(app.getLastTurn()).toMatchObject({translatedText: '[ja-JP] Hello'});
@@ -141,7 +141,7 @@ describe('editing', () => {
 describe('turn menu', () => {
   test('translate back puts the translation into the language of the speaker', async () => {
     const app = await launchConversation();
-    await app.dispatch(translateBack(await app.type('A', 'Hello')));
+    await app.dispatch(translateBack(await app.typeTurn('A', 'Hello')));
 
     expect(app.getLastTurn()).toMatchObject({
       backTranslation: {status: 'done', text: '[en-US] [ja-JP] Hello'},
@@ -150,7 +150,7 @@ describe('turn menu', () => {
 
   test('a failed back translation leaves the turn done', async () => {
     const app = await launchConversation();
-    const turnId = await app.speak('A');
+    const turnId = await app.speakTurn('A');
     app.api.translateText.mockResolvedValueOnce({
       ok: false,
       problem: 'network',
@@ -165,10 +165,10 @@ describe('turn menu', () => {
 
   test('a back translation that arrives after an edit is discarded', async () => {
     const app = await launchConversation();
-    const turnId = await app.speak('A');
+    const turnId = await app.speakTurn('A');
     const respond = deferNextResult(app.api.translateText);
     app.dispatch(translateBack(turnId));
-    await edit(app, turnId, 'Hello');
+    await saveEdit(app, turnId, 'Hello');
     await respond();
 
     expect(app.getLastTurn()).toMatchObject({backTranslation: null});
@@ -181,7 +181,7 @@ describe('turn menu', () => {
     'side %s copies the text in its own language',
     async (side, text) => {
       const app = await launchConversation();
-      app.dispatch(copyTurn({turnId: await app.type('A', 'Hello'), side}));
+      app.dispatch(copyTurn({turnId: await app.typeTurn('A', 'Hello'), side}));
 
       expect(app.device.copyText).toHaveBeenCalledWith(text);
       expect(app.select(selectNotice, side)).toBe('copied');

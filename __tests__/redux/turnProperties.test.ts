@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import {
   selectActiveRecording,
+  selectEndSummary,
   selectPlayback,
   selectSession,
   selectSideState,
   selectTurn,
 } from '../../app/redux/selectors/conversation';
 import {selectBalance} from '../../app/redux/selectors/entitlement';
+import {selectHistorySummary} from '../../app/redux/selectors/history';
 import {chooseVoice} from '../../app/redux/thunks/consent';
 import {loadTranscript} from '../../app/redux/thunks/history';
 import {replayTurn} from '../../app/redux/thunks/playback';
@@ -248,19 +250,23 @@ test('once all requests are answered, no turn is pending and the balance is that
     );
   }));
 
-test('End saves every turn that has text and leaves no audio, voice profile or turn', () =>
+test('End saves every turn that has text or was billed, and leaves no audio, voice profile or turn', () =>
   checkAfterAllEvents(async ({app, answerAllRequests}) => {
-    const texts = app
-      .getTurns()
-      .map(turn => turn.originalText)
-      .filter(Boolean);
+    const turnsWithText = app.getTurns().filter(turn => turn.originalText);
     await app.dispatch(endConversation());
     await answerAllRequests();
 
-    const {turns} = await app.dispatch(
-      loadTranscript(app.select(selectSession)!.id),
+    const {id} = app.select(selectSession)!;
+    const {turns} = await app.dispatch(loadTranscript(id));
+    const billedSeconds = 300 - app.server.entitlement.freeSecondsLeft;
+    expect(turns.map(turn => turn.id)).toEqual(
+      expect.arrayContaining(turnsWithText.map(turn => turn.id)),
     );
-    expect(turns.map(turn => turn.originalText)).toEqual(texts);
+    expect(app.select(selectEndSummary)?.secondsBilled).toBe(billedSeconds);
+    expect(app.select(selectHistorySummary, id)?.secondsBilled ?? 0).toBe(
+      billedSeconds,
+    );
+    expect(app.getState().endedConversations).toEqual({});
     expect(app.getState().turns.byId).toEqual({});
     expect(app.getStoredKeys('voice/')).toEqual([]);
     expect(app.recorder.files.size).toBe(0);

@@ -70,17 +70,17 @@ export async function launchStore({
     selectTurnIds(getState()).map(id => selectTurn(getState(), id) as Turn);
   const getLastTurn = () => getTurns().slice(-1)[0];
 
-  async function press(side: Side) {
+  async function pressButton(side: Side) {
     dispatch(pressSpeakButton(side));
     await advanceTime();
   }
-  async function release(side: Side) {
+  async function releaseButton(side: Side) {
     dispatch(releaseSpeakButton(side));
     await advanceTime();
   }
-  async function tap(side: Side) {
-    await press(side);
-    await release(side);
+  async function tapButton(side: Side) {
+    await pressButton(side);
+    await releaseButton(side);
   }
 
   return {
@@ -91,9 +91,9 @@ export async function launchStore({
     shutDown,
     getTurns,
     getLastTurn,
-    press,
-    release,
-    tap,
+    pressButton,
+    releaseButton,
+    tapButton,
     select: <Args extends unknown[], Value>(
       selector: (state: RootState, ...args: Args) => Value,
       ...args: Args
@@ -106,14 +106,14 @@ export async function launchStore({
       await advanceTime();
     },
     /** Records a turn in tap mode and returns its id. */
-    async speak(side: Side, seconds = 4) {
+    async speakTurn(side: Side, seconds = 4) {
       services.recorder.durationSeconds = seconds;
-      await tap(side);
-      await tap(side);
+      await tapButton(side);
+      await tapButton(side);
       return getLastTurn()?.id;
     },
     /** Types a turn and returns its id. */
-    async type(side: Side, text: string) {
+    async typeTurn(side: Side, text: string) {
       dispatch(submitTypedTurn({side, text}));
       await advanceTime();
       return getLastTurn()?.id;

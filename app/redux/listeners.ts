@@ -32,8 +32,7 @@ export function createListeners(extra: ThunkExtra) {
       state.playback.current === null &&
       !playbackFinished.match(action),
     // The player rejects `play` if it has failed, so this failure needs no report.
-    effect: () =>
-      extra.enqueueAudioCommand(() => extra.player.stop()).catch(() => {}),
+    effect: () => extra.player.stop().catch(() => {}),
   });
 
   startListening({

@@ -5,12 +5,12 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import pLimit, {type Limit} from 'p-limit';
 import type {Services} from '../services';
 import {createPersistence, type Persistence} from '../services/persistence';
 import {createTimers, type Timers} from '../utils/timers';
 import {createListeners} from './listeners';
 import {accountSlice} from './slices/account';
+import {endedConversationsSlice} from './slices/endedConversations';
 import {historySlice} from './slices/history';
 import {languagesSlice} from './slices/languages';
 import {noticesSlice} from './slices/notices';
@@ -25,6 +25,7 @@ import {voiceSlice} from './slices/voice';
 
 const rootReducer = combineSlices(
   accountSlice,
+  endedConversationsSlice,
   historySlice,
   languagesSlice,
   noticesSlice,
@@ -41,8 +42,6 @@ const rootReducer = combineSlices(
 export interface ThunkExtra extends Services {
   persistence: Persistence;
   timers: Timers;
-  /** Runs recorder and player commands one at a time, so the two never overlap. */
-  enqueueAudioCommand: Limit;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -62,7 +61,6 @@ export function createStore(services: Services) {
     ...services,
     persistence: createPersistence(services.storage),
     timers: createTimers(),
-    enqueueAudioCommand: pLimit(1),
   };
   return configureStore({
     reducer: rootReducer,

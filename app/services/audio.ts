@@ -9,6 +9,10 @@ export interface Recording {
 /** The value that `FormData.append` takes for a file. */
 export type UploadPart = Blob | {uri: string; name: string; type: string};
 
+/**
+ * Callers need not await one command before the next. Where recordings and
+ * playbacks must not overlap, the implementations queue them in call order.
+ */
 export interface Recorder {
   /** Resolves when the microphone is live. `languageCode` is the expected speech. */
   start(languageCode: string): Promise<void>;

@@ -1,3 +1,5 @@
+import type {Translation} from './api';
+
 /** Side A is the owner; side B is the partner. */
 export type Side = 'A' | 'B';
 
@@ -63,6 +65,15 @@ export interface FailedTurn extends TurnFields {
 }
 
 export type Turn = PendingTurn | DoneTurn | FailedTurn;
+
+/** What a successful request for a turn returned. */
+export interface TurnResult {
+  originalText: string;
+  translation: Translation;
+  billedSeconds: number;
+  /** The voice profile with which `translation.audioUrl` was requested. */
+  profileId: string | null;
+}
 
 /** A message that one half shows for a few seconds. */
 export type Notice =

@@ -5,6 +5,7 @@ const FREE_SECONDS = 5 * 60;
 const PASS_SECONDS = 40 * 60;
 const FAIR_USE_SECONDS = 600 * 60;
 const MIN_UNLIMITED_SECONDS = 60 * 60;
+const ENCODER_PADDING_SECONDS = 0.1;
 
 export const NEW_INSTALL_ENTITLEMENT: Entitlement = {
   freeSecondsLeft: FREE_SECONDS,
@@ -53,6 +54,11 @@ export function removeExpiredPurchases(
       planSecondsLeft: 0,
     }),
   };
+}
+
+/** Applies the server's rounding to the `audioSeconds` that the phone measured. */
+export function estimateBilledSeconds(audioSeconds: number): number {
+  return Math.ceil(audioSeconds - ENCODER_PADDING_SECONDS);
 }
 
 /** Every payment moves the end of the pass or of the plan to a later time. */

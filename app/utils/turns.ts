@@ -37,7 +37,7 @@ export function summarizeConversation(
   return {
     id: session.id,
     startedAt: session.startedAt,
-    endedAt: Math.max(session.startedAt, now),
+    endedAt: session.endedAt ?? Math.max(session.startedAt, now),
     langA: session.langA,
     langB: session.langB,
     secondsBilled: session.secondsBilled,

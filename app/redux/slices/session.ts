@@ -1,10 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Session} from '../../types/conversation';
+import type {Session, TurnResult} from '../../types/conversation';
 import type {EndSummary} from '../../types/history';
-import {conversationsDeleted} from './history';
+import {conversationSaved, conversationsDeleted} from './history';
 
 interface SessionState {
   current: Session | null;
+  /** The start of the pause, or the latest time at which its timeout elapsed. */
   pausedAt: number | null;
   endSummary: EndSummary | null;
 }
@@ -16,6 +17,14 @@ const initialState: SessionState = {
 };
 
 type NewSession = Pick<Session, 'id' | 'startedAt' | 'langA' | 'langB'>;
+
+interface SettledRequest {
+  sessionId: string;
+  turnId: string;
+  requestId: string;
+  /** Null after silence or a failure. */
+  result: TurnResult | null;
+}
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -30,6 +39,9 @@ export const sessionSlice = createSlice({
         state.current.state = 'paused';
         state.pausedAt = payload.pausedAt;
       }
+    },
+    pauseTimedOut(state, {payload}: PayloadAction<{timedOutAt: number}>) {
+      state.pausedAt = payload.timedOutAt;
     },
     sessionResumed(state) {
       if (state.current?.state === 'paused') {
@@ -48,9 +60,16 @@ export const sessionSlice = createSlice({
         state.endSummary = payload.summary;
       }
     },
-    secondsBilled(state, {payload}: PayloadAction<number>) {
-      if (state.current) {
-        state.current.secondsBilled += payload;
+    /** A charge stands even if an edit or End has made its request stale. */
+    requestSettled(
+      {current, endSummary},
+      {payload}: PayloadAction<SettledRequest>,
+    ) {
+      if (current?.id === payload.sessionId && payload.result) {
+        current.secondsBilled += payload.result.billedSeconds;
+        if (endSummary) {
+          endSummary.secondsBilled = current.secondsBilled;
+        }
       }
     },
     finalSaveFailed(state, {payload}: PayloadAction<{sessionId: string}>) {
@@ -60,16 +79,23 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(conversationsDeleted, ({endSummary}, {payload}) => {
-      if (endSummary && payload.includes(endSummary.sessionId)) {
-        endSummary.transcript = 'discarded';
-      }
-    }),
+    builder
+      .addCase(conversationSaved, ({endSummary}, {payload}) => {
+        if (endSummary?.sessionId === payload.id) {
+          endSummary.transcript = 'saved';
+        }
+      })
+      .addCase(conversationsDeleted, ({endSummary}, {payload}) => {
+        if (endSummary && payload.includes(endSummary.sessionId)) {
+          endSummary.transcript = 'discarded';
+        }
+      }),
 });
 
 export const {
   finalSaveFailed,
-  secondsBilled,
+  pauseTimedOut,
+  requestSettled,
   sessionEnded,
   sessionPaused,
   sessionResumed,

@@ -1,10 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Side, SideState, VoiceMode} from '../../types/conversation';
+import {MAX_SPEED, MIN_SPEED, SPEED_STEP} from '../../utils/limits';
 import {sessionEnded} from './session';
-
-const MIN_SPEED = 0.5;
-const MAX_SPEED = 2;
-const SPEED_STEP = 0.25;
 
 const INITIAL_SIDE: SideState = {
   speed: 1,

@@ -1,17 +1,18 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Recording} from '../../services/audio';
 import type {TurnProgress} from '../../services/serverEvents';
-import type {Translation} from '../../types/api';
 import type {
   BackTranslation,
+  DoneTurn,
   Side,
   Turn,
   TurnFailure,
+  TurnResult,
 } from '../../types/conversation';
 import {recordingRequested} from './recording';
-import {sessionEnded} from './session';
+import {requestSettled, sessionEnded} from './session';
 
-interface TurnsState {
+export interface TurnsState {
   /** The transcript's rows. A turn joins them when its recording has stopped. */
   ids: string[];
   /** `ids` with the discarded turns still in it, so that a turn never changes its stored page. */
@@ -21,6 +22,8 @@ interface TurnsState {
   recordings: Partial<Record<string, Recording>>;
   /** The latest request of each pending turn. Any other response is stale. */
   requestIds: Partial<Record<string, string>>;
+  /** The requests in flight. A stale one is included, because it can still be billed. */
+  unsettledRequestIds: string[];
 }
 
 const initialState: TurnsState = {
@@ -29,16 +32,10 @@ const initialState: TurnsState = {
   byId: {},
   recordings: {},
   requestIds: {},
+  unsettledRequestIds: [],
 };
 
 type TurnAction<Fields = unknown> = PayloadAction<{turnId: string} & Fields>;
-
-export interface TurnResult {
-  originalText: string;
-  translation: Translation;
-  /** The voice profile with which `translation.audioUrl` was requested. */
-  profileId: string | null;
-}
 
 /** Returns the fields that a turn has in every status. */
 function getCommonFields(turn: Turn) {
@@ -55,6 +52,30 @@ function createTurnFields(id: string, side: Side, createdAt: number) {
     edited: false,
     audioSeconds: 0,
   };
+}
+
+export function createDoneTurn(
+  turn: Turn,
+  {originalText, translation}: TurnResult,
+): DoneTurn {
+  return {
+    ...getCommonFields(turn),
+    status: 'done',
+    originalText,
+    translatedText: translation.translatedText,
+    pronunciation: translation.pronunciation,
+    warnings: translation.warnings,
+    backTranslation: null,
+  };
+}
+
+export function removeUnsettledRequest(
+  state: TurnsState,
+  requestId: string,
+): void {
+  state.unsettledRequestIds = state.unsettledRequestIds.filter(
+    id => id !== requestId,
+  );
 }
 
 function appendRow(state: TurnsState, turnId: string): void {
@@ -106,6 +127,7 @@ export const turnsSlice = createSlice({
           status: turn.originalText ? 'translating' : 'transcribing',
         };
         state.requestIds[turn.id] = payload.requestId;
+        state.unsettledRequestIds.push(payload.requestId);
       }
     },
     transcriptReceived(state, {payload}: PayloadAction<TurnProgress>) {
@@ -118,15 +140,7 @@ export const turnsSlice = createSlice({
     turnCompleted(state, {payload}: TurnAction<TurnResult>) {
       const turn = state.byId[payload.turnId];
       if (turn) {
-        state.byId[turn.id] = {
-          ...getCommonFields(turn),
-          status: 'done',
-          originalText: payload.originalText,
-          translatedText: payload.translation.translatedText,
-          pronunciation: payload.translation.pronunciation,
-          warnings: payload.translation.warnings,
-          backTranslation: null,
-        };
+        state.byId[turn.id] = createDoneTurn(turn, payload);
         delete state.recordings[turn.id];
         delete state.requestIds[turn.id];
       }
@@ -173,6 +187,9 @@ export const turnsSlice = createSlice({
           status: 'recording',
         };
       })
+      .addCase(requestSettled, (state, {payload}) =>
+        removeUnsettledRequest(state, payload.requestId),
+      )
       .addCase(sessionEnded, () => initialState),
 });
 

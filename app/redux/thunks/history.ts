@@ -6,10 +6,16 @@ import {summarizeConversation, toSavedTurns} from '../../utils/turns';
 import {selectOpenSession} from '../selectors/conversation';
 import {selectHistorySummary} from '../selectors/history';
 import {
+  conversationRetained,
+  conversationsReleased,
+  type Conversation,
+} from '../slices/endedConversations';
+import {
   conversationSaved,
   conversationsDeleted,
   historyLoaded,
 } from '../slices/history';
+import {finalSaveFailed} from '../slices/session';
 import type {AppThunk} from '../store';
 import {showNotice} from './notices';
 
@@ -29,16 +35,14 @@ export const loadTranscript =
     return {turns, isComplete: turns.length >= (summary?.turnCount ?? 0)};
   };
 
-/** With history on, saves the open session's summary and the pages at `pageIndexes`. */
+/** With history on, saves the summary of `conversation` and its pages at `pageIndexes`. */
 const savePages =
-  (pageIndexes: number[]): SaveThunk =>
+  (conversation: Conversation, pageIndexes: number[]): SaveThunk =>
   async (dispatch, getState, {persistence}) => {
-    const state = getState();
-    const session = selectOpenSession(state);
-    if (!session || !state.settings.historyEnabled) {
+    if (!getState().settings.historyEnabled) {
       return 'saved';
     }
-    const {sequence, byId} = state.turns;
+    const {sequence, byId} = conversation.turns;
     const getSavedTurns = (ids: string[]) =>
       toSavedTurns(ids.map(id => byId[id]));
     const turns = getSavedTurns(sequence);
@@ -46,7 +50,11 @@ const savePages =
       return 'saved';
     }
 
-    const summary = summarizeConversation(session, turns, Date.now());
+    const summary = summarizeConversation(
+      conversation.session,
+      turns,
+      Date.now(),
+    );
     const pages = pageIndexes.map(index => ({
       index,
       turns: getSavedTurns(
@@ -63,22 +71,65 @@ const savePages =
 export const saveTurn =
   (turnId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const turnIndex = getState().turns.sequence.lastIndexOf(turnId);
-    const pageIndex = Math.floor(turnIndex / TURNS_PER_PAGE);
-    if ((await dispatch(savePages([pageIndex]))) === 'saveFailed') {
+    const session = selectOpenSession(getState());
+    if (!session) {
+      return;
+    }
+    const {turns} = getState();
+    const pageIndex = Math.floor(
+      turns.sequence.lastIndexOf(turnId) / TURNS_PER_PAGE,
+    );
+    const result = await dispatch(savePages({session, turns}, [pageIndex]));
+    if (result === 'saveFailed') {
       dispatch(showNotice('A', 'saveFailed'));
     }
   };
 
-/** Saves every page, which includes unfinished turns and repairs failed saves. */
-export const saveConversation = (): SaveThunk => (dispatch, getState) => {
-  const length = Math.ceil(getState().turns.sequence.length / TURNS_PER_PAGE);
-  return dispatch(savePages(Array.from({length}, (_, index) => index)));
-};
+/** Saving every page includes unfinished turns and repairs failed saves. */
+const saveAllPages =
+  (conversation: Conversation): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const {session, turns} = conversation;
+    const length = Math.ceil(turns.sequence.length / TURNS_PER_PAGE);
+    const pageIndexes = Array.from({length}, (_, index) => index);
+    const result = await dispatch(savePages(conversation, pageIndexes));
+    if (result === 'saveFailed') {
+      dispatch(finalSaveFailed({sessionId: session.id}));
+    }
+  };
+
+/** Saves `conversation`, and retains it for `saveLateResult` if it has requests in flight. */
+export const saveEndedConversation =
+  (conversation: Conversation): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
+    if (
+      getState().settings.historyEnabled &&
+      conversation.turns.unsettledRequestIds.length > 0
+    ) {
+      dispatch(conversationRetained(conversation));
+    }
+    return dispatch(saveAllPages(conversation));
+  };
+
+/** Saves the conversation `sessionId` again, if it was retained at End. */
+export const saveLateResult =
+  (sessionId: string): AppThunk =>
+  (dispatch, getState) => {
+    const conversation = getState().endedConversations[sessionId];
+    if (!conversation) {
+      return;
+    }
+    if (conversation.turns.unsettledRequestIds.length === 0) {
+      dispatch(conversationsReleased([sessionId]));
+    }
+    dispatch(saveAllPages(conversation));
+  };
 
 const deleteConversations =
   (sessionIds: string[]): SaveThunk =>
   async (dispatch, _getState, {persistence}) => {
+    // A late result would otherwise save a deleted conversation again.
+    dispatch(conversationsReleased(sessionIds));
     const result = await persistence.deleteConversations(sessionIds);
     if (result === 'saved') {
       dispatch(conversationsDeleted(sessionIds));
@@ -92,6 +143,7 @@ export const deleteConversation = (sessionId: string) =>
 export const deleteAllConversations =
   (): SaveThunk =>
   async (dispatch, getState, {persistence}) => {
+    dispatch(conversationsReleased(Object.keys(getState().endedConversations)));
     const result = await persistence.deleteAllConversations();
     if (result === 'saved') {
       dispatch(conversationsDeleted(getState().history.map(({id}) => id)));

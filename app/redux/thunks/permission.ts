@@ -16,11 +16,15 @@ export const readMicrophonePermission = () => updatePermission('getStatus');
 
 export const requestMicrophonePermission = () => updatePermission('request');
 
-/** Resolves with false if the system could not open its settings. */
+/**
+ * Opens the system settings unless a prompt gets the permission. After a
+ * one-time grant expires or iOS resets its privacy settings, only a prompt can.
+ */
 export const openSystemSettings =
-  (): AppThunk<Promise<boolean>> =>
-  (_dispatch, _getState, {microphonePermission}) =>
-    microphonePermission.openSettings().then(
-      () => true,
-      () => false,
-    );
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {microphonePermission}) => {
+    if ((await dispatch(requestMicrophonePermission())) === 'denied') {
+      // The banner stays on display, so a failure needs no report.
+      await microphonePermission.openSettings().catch(() => {});
+    }
+  };

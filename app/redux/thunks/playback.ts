@@ -1,5 +1,6 @@
 import {nanoid} from '@reduxjs/toolkit';
-import type {Side} from '../../types/conversation';
+import type {DoneTurn, Side} from '../../types/conversation';
+import {splitIntoChunks} from '../../utils/textChunks';
 import {
   selectActiveRecording,
   selectDirection,
@@ -8,6 +9,7 @@ import {
   selectTurn,
 } from '../selectors/conversation';
 import {selectInstallId} from '../selectors/entitlement';
+import {selectLanguageSupport} from '../selectors/languages';
 import {selectNextQueuedSpeech} from '../selectors/playback';
 import {selectConsentedProfile} from '../selectors/voice';
 import {
@@ -27,9 +29,7 @@ const isCurrent = (state: RootState, {playbackId}: Playback) =>
 /** Resolves with false if `url` could not be played. */
 const playUrl =
   (playback: Playback, url: string): AppThunk<Promise<boolean>> =>
-  async (_dispatch, getState, {enqueueAudioCommand, player}) => {
-    // The recorder or the previous playback may still be stopping.
-    await enqueueAudioCommand(() => {});
+  async (_dispatch, getState, {player}) => {
     if (!isCurrent(getState(), playback)) {
       return true;
     }
@@ -48,21 +48,37 @@ const playSpeech =
     const {audio, speaker} = playback;
     const profile = selectConsentedProfile(state, speaker);
     if (audio?.url && audio.profileId === (profile?.id ?? null)) {
-      const hasPlayed = await dispatch(playUrl(playback, audio.url));
-      if (hasPlayed || !isCurrent(getState(), playback)) {
+      if (await dispatch(playUrl(playback, audio.url))) {
         return true;
       }
     }
 
     // The turn's own URL is absent, has another voice, or has expired.
-    const result = await api.createSpeech(selectInstallId(state), {
-      text,
-      language: selectDirection(state, speaker).to,
-      voiceFeatures: profile?.features ?? null,
-    });
-    const url = result.ok && result.data.audioUrl;
-    return url ? dispatch(playUrl(playback, url)) : false;
+    for (const chunk of splitIntoChunks(text)) {
+      if (!isCurrent(getState(), playback)) {
+        break;
+      }
+      const result = await api.createSpeech(selectInstallId(state), {
+        text: chunk,
+        language: selectDirection(state, speaker).to,
+        voiceFeatures: profile?.features ?? null,
+      });
+      const url = result.ok && result.data.audioUrl;
+      if (!url || !(await dispatch(playUrl(playback, url)))) {
+        return false;
+      }
+    }
+    return true;
   };
+
+/** The server sends no audio URL for a translation that is too long to fit in one. */
+function canSpeakInChunks(state: RootState, turn: DoneTurn): boolean {
+  const {to} = selectDirection(state, turn.side);
+  return (
+    selectLanguageSupport(state, to).canSpeak &&
+    splitIntoChunks(turn.translatedText).length > 1
+  );
+}
 
 /** Announces the turn at the head of the queue, and plays or skips it. */
 export const playNextSpeech =
@@ -82,7 +98,7 @@ export const playNextSpeech =
       if (
         selectSession(state)?.state !== 'active' ||
         state.sides[speech.listener].textOnly ||
-        !speech.audio?.url
+        !(speech.audio?.url || canSpeakInChunks(state, turn))
       ) {
         dispatch(playbackSkipped({turnId: turn.id}));
         return;

@@ -5,9 +5,9 @@ import {readMicrophonePermission} from './permission';
 /** Resolves with true when the microphone is live, or with false if it failed. */
 export const startRecorder =
   (languageCode: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, {enqueueAudioCommand, recorder}) => {
+  async (dispatch, _getState, {recorder}) => {
     try {
-      await enqueueAudioCommand(() => recorder.start(languageCode));
+      await recorder.start(languageCode);
       return true;
     } catch {
       dispatch(readMicrophonePermission());
@@ -18,8 +18,8 @@ export const startRecorder =
 /** Resolves with null if the recorder captured nothing or failed. */
 export const stopRecorder =
   (): AppThunk<Promise<Recording | null>> =>
-  (_dispatch, _getState, {enqueueAudioCommand, recorder}) =>
-    enqueueAudioCommand(() => recorder.stop()).catch(() => null);
+  (_dispatch, _getState, {recorder}) =>
+    recorder.stop().catch(() => null);
 
 /** A file that cannot be deleted now is deleted at End or at the next launch. */
 export const deleteRecording =
@@ -33,5 +33,5 @@ export const deleteRecording =
 /** A failure is not reported, because the next End or launch tries again. */
 export const deleteAllRecordings =
   (): AppThunk<Promise<void>> =>
-  (_dispatch, _getState, {enqueueAudioCommand, recorder}) =>
-    enqueueAudioCommand(() => recorder.deleteAllRecordings()).catch(() => {});
+  (_dispatch, _getState, {recorder}) =>
+    recorder.deleteAllRecordings().catch(() => {});

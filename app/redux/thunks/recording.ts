@@ -23,7 +23,7 @@ import {sendTurn} from './sendTurn';
 
 /** In tap mode, a press of this length ends its recording on release. */
 const LONG_PRESS_MS = 600;
-/** A recording that ran this long and has no audio is a failure, not a slip. */
+/** A recording that ran this long and has no audio is reported as a recorder failure. */
 const MIN_FAILED_RECORDING_MS = 1000;
 
 const LONG_PRESS_TIMER = 'longPress';
@@ -44,7 +44,7 @@ export const stopRecording =
     const liveMs = startedAt === null ? 0 : Date.now() - startedAt;
     timers.cancel(LONG_PRESS_TIMER);
     timers.cancel(LIMIT_TIMER);
-    // The command is queued before the state changes, which lets playback start.
+    // `recordingStopped` can start a playback, so the recorder is stopped first.
     const stopping = dispatch(stopRecorder());
     dispatch(recordingStopped());
     const recording = await stopping;

@@ -1,5 +1,7 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {selectTurn} from '../selectors/conversation';
+import type {Turn} from '../../types/conversation';
+import {selectOpenSession, selectTurn} from '../selectors/conversation';
+import {requestSettled} from '../slices/session';
 import {
   turnCompleted,
   turnDiscarded,
@@ -7,46 +9,22 @@ import {
   turnSent,
 } from '../slices/turns';
 import type {AppThunk} from '../store';
-import {saveTurn} from './history';
+import {saveLateResult, saveTurn} from './history';
 import {refreshLanguageSupport} from './languages';
 import {showNotice} from './notices';
 import {deleteRecording} from './recorder';
-import {requestAudioTurn, requestTextTurn} from './turnRequests';
+import {
+  requestAudioTurn,
+  requestTextTurn,
+  type TurnOutcome,
+} from './turnRequests';
 
 const RETRY_DELAY_MS = 3000;
 
-/**
- * Translates a turn from its recording if it has one, or else from its text.
- * An edit or End makes the request stale, and its outcome is then discarded.
- */
-export const sendTurn =
-  (turnId: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {timers}) => {
-    const turn = selectTurn(getState(), turnId);
-    if (!turn) {
-      return;
-    }
+const applyOutcome =
+  ({id: turnId, side}: Turn, outcome: TurnOutcome): AppThunk =>
+  (dispatch, getState) => {
     const recording = getState().turns.recordings[turnId];
-    const request = recording
-      ? requestAudioTurn(turn, recording)
-      : requestTextTurn(turn);
-    const requestId = nanoid();
-    const isCurrent = () => getState().turns.requestIds[turnId] === requestId;
-    dispatch(turnSent({turnId, side: turn.side, requestId}));
-
-    let outcome = await dispatch(request);
-    if (
-      outcome.status === 'failed' &&
-      outcome.failure === 'network' &&
-      (await timers.wait(`retry/${requestId}`, RETRY_DELAY_MS)) &&
-      isCurrent()
-    ) {
-      outcome = await dispatch(request);
-    }
-    if (!isCurrent()) {
-      return;
-    }
-
     switch (outcome.status) {
       case 'translated':
         dispatch(turnCompleted({turnId, ...outcome.result}));
@@ -56,7 +34,7 @@ export const sendTurn =
       case 'silent':
         dispatch(turnDiscarded({turnId}));
         dispatch(deleteRecording(recording));
-        dispatch(showNotice(turn.side, 'silence'));
+        dispatch(showNotice(side, 'silence'));
         break;
       case 'failed':
         dispatch(turnFailed({turnId, failure: outcome.failure}));
@@ -65,4 +43,47 @@ export const sendTurn =
           dispatch(refreshLanguageSupport());
         }
     }
+  };
+
+/**
+ * Translates a turn from its recording if it has one, or else from its text.
+ * After an edit only the request's charge applies. After End its result is
+ * also saved to history, but neither shown nor played.
+ */
+export const sendTurn =
+  (turnId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {timers}) => {
+    const session = selectOpenSession(getState());
+    const turn = selectTurn(getState(), turnId);
+    if (!session || !turn) {
+      return;
+    }
+    const recording = getState().turns.recordings[turnId];
+    const sendRequest = ({isRetry}: {isRetry: boolean}) =>
+      dispatch(
+        recording
+          ? requestAudioTurn(turn, recording, isRetry)
+          : requestTextTurn(turn),
+      );
+    const requestId = nanoid();
+    const isCurrent = () => getState().turns.requestIds[turnId] === requestId;
+    dispatch(turnSent({turnId, side: turn.side, requestId}));
+
+    let outcome = await sendRequest({isRetry: turn.status === 'failed'});
+    if (
+      outcome.status === 'failed' &&
+      outcome.failure === 'network' &&
+      (await timers.wait(`retry/${requestId}`, RETRY_DELAY_MS)) &&
+      isCurrent()
+    ) {
+      outcome = await sendRequest({isRetry: true});
+    }
+
+    const result = outcome.status === 'translated' ? outcome.result : null;
+    dispatch(
+      requestSettled({sessionId: session.id, turnId, requestId, result}),
+    );
+    dispatch(
+      isCurrent() ? applyOutcome(turn, outcome) : saveLateResult(session.id),
+    );
   };

@@ -6,7 +6,7 @@ import {selectOpenSession} from '../selectors/conversation';
 import {selectBalance} from '../selectors/entitlement';
 import {selectTemporaryProfiles} from '../selectors/voice';
 import {
-  finalSaveFailed,
+  pauseTimedOut,
   sessionEnded,
   sessionPaused,
   sessionResumed,
@@ -14,7 +14,8 @@ import {
 } from '../slices/session';
 import type {AppThunk, RootState} from '../store';
 import {chooseVoice} from './consent';
-import {saveConversation} from './history';
+import {refreshEntitlement} from './entitlement';
+import {saveEndedConversation} from './history';
 import {warmUpLanguages} from './languages';
 import {deleteAllRecordings} from './recorder';
 import {stopRecording} from './recording';
@@ -41,8 +42,20 @@ export const startConversation =
     return 'started';
   };
 
-const revokeAllConsent = (): AppThunk => dispatch =>
+/** Revokes both sides' consent, and starts the timeout again for any later consent. */
+const expireConsent = (): AppThunk => dispatch => {
   SIDES.forEach(side => dispatch(chooseVoice({side, voiceMode: 'standard'})));
+  dispatch(pauseTimedOut({timedOutAt: Date.now()}));
+  dispatch(startPauseTimer());
+};
+
+const startPauseTimer =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {timers}) => {
+    if (await timers.wait(PAUSE_TIMER, PAUSE_TIMEOUT_MS)) {
+      dispatch(expireConsent());
+    }
+  };
 
 /**
  * Applies the pause timeout by the clock, because timers do not run while the
@@ -52,28 +65,24 @@ export const applyPauseTimeout = (): AppThunk => (dispatch, getState) => {
   const {pausedAt} = getState().session;
   const pausedMs = pausedAt === null ? 0 : Date.now() - pausedAt;
   if (pausedMs > PAUSE_TIMEOUT_MS || pausedMs < 0) {
-    dispatch(revokeAllConsent());
+    dispatch(expireConsent());
   }
 };
 
-export const pauseConversation =
-  (): AppThunk =>
-  (dispatch, getState, {timers}) => {
-    if (selectOpenSession(getState())?.state !== 'active') {
-      return;
-    }
-    dispatch(sessionPaused({pausedAt: Date.now()}));
-    dispatch(stopRecording('interrupted'));
-    timers
-      .wait(PAUSE_TIMER, PAUSE_TIMEOUT_MS)
-      .then(hasTimedOut => hasTimedOut && dispatch(revokeAllConsent()));
-  };
+export const pauseConversation = (): AppThunk => (dispatch, getState) => {
+  if (selectOpenSession(getState())?.state !== 'active') {
+    return;
+  }
+  dispatch(sessionPaused({pausedAt: Date.now()}));
+  dispatch(stopRecording('interrupted'));
+  dispatch(startPauseTimer());
+};
 
 export const resumeConversation =
   (): AppThunk =>
   (dispatch, _getState, {timers}) => {
-    timers.cancel(PAUSE_TIMER);
     dispatch(applyPauseTimeout());
+    timers.cancel(PAUSE_TIMER);
     dispatch(sessionResumed());
   };
 
@@ -115,14 +124,16 @@ export const endConversation =
     const summary = createEndSummary(state, session, endedAt);
     timers.cancel(PAUSE_TIMER);
     dispatch(stopRecording('interrupted'));
-    const saving = dispatch(saveConversation());
     dispatch(sessionEnded({endedAt, summary}));
-
-    const [saveResult] = await Promise.all([
-      saving,
+    // The server may have billed a turn whose response was lost.
+    dispatch(refreshEntitlement());
+    await Promise.all([
+      dispatch(
+        saveEndedConversation({
+          session: {...session, endedAt},
+          turns: state.turns,
+        }),
+      ),
       dispatch(deleteAllRecordings()),
     ]);
-    if (saveResult === 'saveFailed') {
-      dispatch(finalSaveFailed({sessionId: session.id}));
-    }
   };

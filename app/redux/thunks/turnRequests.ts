@@ -1,13 +1,11 @@
 import type {Recording} from '../../services/audio';
-import type {Turn, TurnFailure} from '../../types/conversation';
+import type {Turn, TurnFailure, TurnResult} from '../../types/conversation';
 import type {ApiProblem} from '../../services/api';
-import {parseEntitlement} from '../../utils/entitlement';
+import {estimateBilledSeconds, parseEntitlement} from '../../utils/entitlement';
 import {selectDirection, selectOpenSession} from '../selectors/conversation';
 import {selectInstallId} from '../selectors/entitlement';
 import {selectFormality} from '../selectors/languages';
 import {selectConsentedProfile} from '../selectors/voice';
-import {secondsBilled} from '../slices/session';
-import type {TurnResult} from '../slices/turns';
 import {voiceFeaturesDerived} from '../slices/voice';
 import type {AppThunk} from '../store';
 import {receiveEntitlement, receiveOutOfMinutes} from './entitlement';
@@ -40,21 +38,29 @@ export const requestTextTurn =
     const profileId = profile?.id ?? null;
     return {
       status: 'translated',
-      result: {originalText, translation: response.data, profileId},
+      result: {
+        originalText,
+        translation: response.data,
+        billedSeconds: 0,
+        profileId,
+      },
     };
   };
 
 /**
- * Makes one request for a spoken turn, with the consent of this moment. The
- * charge is applied here, because it stands even if the outcome is stale.
+ * Makes one request for a spoken turn, with the consent of this moment.
+ * `isRetry` is true if the server may have billed an earlier request for it.
  */
 export const requestAudioTurn =
-  (turn: Turn, recording: Recording): AppThunk<Promise<TurnOutcome>> =>
+  (
+    turn: Turn,
+    recording: Recording,
+    isRetry: boolean,
+  ): AppThunk<Promise<TurnOutcome>> =>
   async (dispatch, getState, {api, recorder, serverEvents}) => {
     const sessionId = selectOpenSession(getState())?.id;
-    const isSessionOpen = () => selectOpenSession(getState())?.id === sessionId;
     const audio = await recorder.createUploadPart(recording).catch(() => null);
-    if (!audio || !isSessionOpen()) {
+    if (!audio || selectOpenSession(getState())?.id !== sessionId) {
       return {status: 'failed', failure: 'interrupted'};
     }
 
@@ -81,13 +87,14 @@ export const requestAudioTurn =
       return {status: 'silent'};
     }
 
-    const {originalText, billedSeconds, voiceFeatures} = response.data;
+    const {originalText, voiceFeatures} = response.data;
     const entitlement = parseEntitlement(response.data.entitlement, Date.now());
     dispatch(receiveEntitlement(entitlement, state.account));
-    if (isSessionOpen()) {
-      // `billedSeconds` is 0 if the server billed an attempt whose response was lost.
-      dispatch(secondsBilled(billedSeconds || Math.ceil(turn.audioSeconds)));
-    }
+    // The server reports 0 for a request that it has billed before.
+    const billedSeconds =
+      isRetry && response.data.billedSeconds === 0
+        ? estimateBilledSeconds(turn.audioSeconds)
+        : response.data.billedSeconds;
     if (profile && voiceFeatures) {
       dispatch(
         voiceFeaturesDerived({profileId: profile.id, features: voiceFeatures}),
@@ -96,6 +103,11 @@ export const requestAudioTurn =
     const profileId = profile?.id ?? null;
     return {
       status: 'translated',
-      result: {originalText, translation: response.data, profileId},
+      result: {
+        originalText,
+        translation: response.data,
+        billedSeconds,
+        profileId,
+      },
     };
   };

@@ -2,6 +2,7 @@ import {v4 as createUuid} from 'uuid';
 import type {BackTranslation, Side} from '../../types/conversation';
 import {MAX_TEXT_LENGTH} from '../../utils/limits';
 import {getOtherSide} from '../../utils/sides';
+import {splitIntoChunks} from '../../utils/textChunks';
 import {getTextForSide} from '../../utils/turns';
 import {
   selectCanType,
@@ -79,20 +80,27 @@ export const translateBack =
       dispatch(backTranslationChanged({turnId, backTranslation}));
     setBackTranslation({status: 'translating'});
 
-    const result = await api.translateText(selectInstallId(state), {
-      ...selectDirection(state, getOtherSide(turn.side)),
-      text: turn.translatedText,
-      voiceFeatures: null,
-      formality: 'auto',
-    });
+    const results = await Promise.all(
+      splitIntoChunks(turn.translatedText).map(text =>
+        api.translateText(selectInstallId(state), {
+          ...selectDirection(state, getOtherSide(turn.side)),
+          text,
+          voiceFeatures: null,
+          formality: 'auto',
+        }),
+      ),
+    );
     const latestTurn = selectTurn(getState(), turnId);
     if (
       latestTurn?.status === 'done' &&
       latestTurn.translatedText === turn.translatedText
     ) {
       setBackTranslation(
-        result.ok
-          ? {status: 'done', text: result.data.translatedText}
+        results.every(result => result.ok)
+          ? {
+              status: 'done',
+              text: results.map(({data}) => data.translatedText).join(' '),
+            }
           : {status: 'failed'},
       );
     }
