@@ -26,10 +26,11 @@
       <property
         android:name="android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY"
         android:value="true" />
+      <!-- Without fontScale, a change of text size recreates the activity and ends the conversation. -->
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
-        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="fontScale|keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
         android:screenOrientation="portrait"
         android:theme="@style/LaunchTheme"
