@@ -11,10 +11,11 @@ from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
 
 from tablemate.config import MAX_REQUEST_LINE_BYTES, Settings, read_settings
+from tablemate.engines.settings import EngineSettings
 
 # For requests that use no engine, such as /health and /v1/entitlement.
 SPARE_THREAD_COUNT = 32
-WORK_QUEUE_COUNT = 2
+WORK_QUEUE_COUNT = 3
 MALLOC_ARENA_COUNT = 2
 # The parameter of mallopt(3).
 M_ARENA_MAX = -8
@@ -43,6 +44,8 @@ control_socket_disable = True
 
 
 def on_starting(arbiter: Arbiter) -> None:
+    # gunicorn would restart forever a worker that exits over an invalid variable.
+    read_settings(EngineSettings)
     if arbiter.cfg.workers > 1 and not settings.redis_url:
         raise SystemExit("Set REDIS_URL: several workers share events and rate limits through it.")
     # By default, glibc has up to eight heaps per core, and each keeps the largest audio buffers

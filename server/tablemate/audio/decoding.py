@@ -30,7 +30,9 @@ def decode_recording(data: bytes) -> Waveform:
     try:
         return convert_to_recording(_decode_frames(data))
     except (av.FFmpegError, ValueError) as error:
-        raise UndecodableAudioError("audio is not a valid MP4, WebM or WAV recording") from error
+        raise UndecodableAudioError(
+            "the upload is not a valid MP4, WebM or WAV recording"
+        ) from error
 
 
 def convert_to_recording(frames: Iterator[av.AudioFrame]) -> Waveform:
@@ -43,14 +45,18 @@ def _decode_frames(data: bytes) -> Iterator[av.AudioFrame]:
     """Yield frames up to the limit. Samples are counted, as streamed WebM states no duration."""
     with av.open(BytesIO(data), "r", container_options=_CONTAINER_OPTIONS) as container:
         if not container.streams.audio:
-            raise UndecodableAudioError("audio has no audio stream")
+            raise UndecodableAudioError("the upload has no audio stream")
         duration_seconds = 0.0
         for frame in container.decode(audio=0):
             if frame.sample_rate > MAX_SAMPLE_RATE:
-                raise UndecodableAudioError(f"audio has a sample rate above {MAX_SAMPLE_RATE} Hz")
+                raise UndecodableAudioError(
+                    f"the upload has a sample rate above {MAX_SAMPLE_RATE} Hz"
+                )
             duration_seconds += frame.samples / frame.sample_rate
             if round(duration_seconds, 3) > MAX_RECORDING_SECONDS:
-                raise AudioTooLongError(f"audio is longer than {MAX_RECORDING_SECONDS} seconds")
+                raise AudioTooLongError(
+                    f"the upload is longer than {MAX_RECORDING_SECONDS} seconds"
+                )
             yield frame
 
 

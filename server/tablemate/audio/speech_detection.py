@@ -67,7 +67,9 @@ def detect_speech(recording: Waveform) -> Speech | None:
     """Return the speech in `recording`, which has RECORDING_SAMPLE_RATE, or None if it has none."""
     if not recording.samples.any():
         return None
-    samples = np.pad(recording.samples, (0, -len(recording.samples) % FRAME_LENGTH))
+    # A microphone's DC offset would otherwise set the gain.
+    samples = recording.samples - recording.samples.mean()
+    samples = np.pad(samples, (0, -len(samples) % FRAME_LENGTH))
     frames = _normalize_level(samples.reshape(-1, FRAME_LENGTH))
     probabilities = compute_speech_probabilities(frames)
     is_speech = _find_speech_frames(probabilities, _compute_levels(frames))

@@ -25,6 +25,8 @@ from tablemate.turns.work_queue import WorkQueue
 
 MIN_RECORDING_SECONDS = 0.5
 MIN_VOICE_SAMPLE_VOICED_SECONDS = 1.5
+# About two minutes of speech. UTF-8 size predicts the duration better than the character count.
+LONG_SPEECH_TEXT_BYTES = 1500
 
 TranslationWarning = Literal["numberMismatch", "formalityIgnored"]
 
@@ -61,6 +63,8 @@ class Pipeline:
         self._interpretation_queue = WorkQueue("interpretation", *queue_limits)
         # With a queue of its own, the audio of a billed turn never waits behind new turns.
         self._synthesis_queue = WorkQueue("synthesis", *queue_limits)
+        # The longest text takes 150 MB while it is synthesized, so long ones run one at a time.
+        self._long_synthesis_queue = WorkQueue("long-synthesis", 1, settings.engine_queue_size)
         self._voice_executor = ThreadPoolExecutor(settings.engine_thread_count, "voice-analysis")
 
     def interpret_recording(
@@ -114,7 +118,9 @@ class Pipeline:
 
     def synthesize_mp3(self, text: str, language: Language, voice: VoiceFeatures | None) -> bytes:
         deadline = self._create_deadline()
-        return self._synthesis_queue.run(
+        is_long = len(text.encode()) > LONG_SPEECH_TEXT_BYTES
+        queue = self._long_synthesis_queue if is_long else self._synthesis_queue
+        return queue.run(
             lambda: encode_mp3(self.engines.synthesize(text, language, voice, deadline)), deadline
         )
 

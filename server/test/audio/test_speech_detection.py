@@ -113,3 +113,15 @@ def test_segments_keep_every_frame_in_order_within_the_limit(max_seconds):
 
     assert max(segment.duration_seconds for segment in segments) <= max_seconds
     assert np.array_equal(np.concatenate([segment.frames for segment in segments]), speech.frames)
+
+
+def test_quiet_speech_on_a_dc_offset_is_detected():
+    speech = scale_to_peak(load_speech(), 0.002)
+
+    assert detect_speech(Waveform(speech.samples + 0.05, speech.sample_rate)) is not None
+
+
+def test_a_dc_offset_alone_is_silence():
+    silence = create_silence(3)
+
+    assert detect_speech(Waveform(silence.samples + 0.05, silence.sample_rate)) is None

@@ -31,7 +31,7 @@ def test_overload_is_refused_while_other_calls_are_served(start_server, executor
 
 
 def test_sockets_past_the_limit_are_refused_and_http_is_served(start_server, connect_socket):
-    # These settings give gunicorn 38 threads, which 40 sockets would exhaust.
+    # These settings give gunicorn 39 threads, which 40 sockets would exhaust.
     server = start_server(MAX_SOCKET_COUNT="4", ENGINE_THREAD_COUNT="1", ENGINE_QUEUE_SIZE="0")
     for _ in range(4):
         connect_socket(server, uuid4())

@@ -27,9 +27,17 @@ def run_module(*arguments, **environment):
             {"DATABASE_URL": "postgresql:///unused", "SECRET_KEY": "key", "WEB_CONCURRENCY": "2"},
             ["REDIS_URL"],
         ),
+        (
+            {
+                "DATABASE_URL": "postgresql:///unused",
+                "SECRET_KEY": "key",
+                "TRANSLATION_SERVER_URL": "not a URL",
+            },
+            ["TRANSLATION_SERVER_URL"],
+        ),
     ],
 )
-def test_gunicorn_refuses_to_start_and_names_the_missing_settings(environment, expected_names):
+def test_gunicorn_refuses_to_start_and_names_the_invalid_settings(environment, expected_names):
     result = run_module("gunicorn", "--bind=127.0.0.1:0", **environment)
 
     assert result.returncode != 0

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from io import BytesIO
 from urllib.parse import urlsplit
@@ -10,6 +11,7 @@ from tablemate.engines.interfaces import EngineError
 from test.api_client import VOICE_FEATURES, get_error
 from test.fakes import SILENCE
 from test.random_text import CODE_POINT_RANGES, create_random_text
+from test.waiting import wait_until
 
 
 @pytest.fixture
@@ -91,6 +93,27 @@ def test_longest_text_fits_the_request_line(api, speaker, script):
 
     assert len(f"GET {urlsplit(audio_url).path} HTTP/1.1\r\n") <= MAX_REQUEST_LINE_BYTES
     assert speaker.calls[0]["text"] == text
+
+
+class TestWithoutWaitingRequests:
+    @pytest.fixture
+    def settings(self, settings):
+        return settings.model_copy(update={"engine_queue_size": 0})
+
+    def test_long_texts_are_synthesized_one_at_a_time_beside_short_ones(
+        self, api, speaker, audio_url
+    ):
+        long_audio_url = api.post_speech(text="a" * 2000).json()["audioUrl"]
+        speaker.pause()
+
+        with ThreadPoolExecutor() as executor:
+            responses = executor.map(api.get, [long_audio_url, audio_url])
+            wait_until(lambda: len(speaker.calls) == 2)
+            second_long_response = api.get(long_audio_url)
+            speaker.resume()
+
+        assert get_error(second_long_response) == (503, "serverBusy")
+        assert [response.status_code for response in responses] == [200, 200]
 
 
 def test_translation_that_grew_past_the_text_limit_is_spoken_whole(api, translator, speaker):
