@@ -2,6 +2,7 @@
 
 import math
 import threading
+from concurrent.futures import ThreadPoolExecutor
 
 import numpy as np
 import onnxruntime
@@ -20,33 +21,43 @@ _STATE_SIZE = 128
 # into blocks that run as one batch. Each block starts early, to let the recurrent state settle.
 _BLOCK_FRAME_COUNT = 24
 _OVERLAP_FRAME_COUNT = 8
+_STEP_COUNT = _OVERLAP_FRAME_COUNT + _BLOCK_FRAME_COUNT
+# About 15 s. A longer recording has several batches, which run in parallel.
+_MAX_BATCH_SIZE = 20
+
+_executor = ThreadPoolExecutor(thread_name_prefix="speech-detection")
 
 
 def compute_speech_probabilities(frames: Samples) -> Samples:
     """Return one probability for each row of `frames`, whose rows have FRAME_LENGTH samples."""
-    step_count = _OVERLAP_FRAME_COUNT + _BLOCK_FRAME_COUNT
     block_count = max(1, math.ceil((len(frames) - _OVERLAP_FRAME_COUNT) / _BLOCK_FRAME_COUNT))
-    block_starts = np.arange(block_count) * _BLOCK_FRAME_COUNT
-    padding_length = (block_starts[-1] + step_count - len(frames)) * FRAME_LENGTH
-    samples = np.pad(frames.ravel(), (_CONTEXT_LENGTH, padding_length))
+    padding_frame_count = _OVERLAP_FRAME_COUNT + block_count * _BLOCK_FRAME_COUNT - len(frames)
+    samples = np.pad(frames.ravel(), (_CONTEXT_LENGTH, padding_frame_count * FRAME_LENGTH))
     windows = sliding_window_view(samples, _CONTEXT_LENGTH + FRAME_LENGTH)[::FRAME_LENGTH]
+    blocks = sliding_window_view(windows, _STEP_COUNT, axis=0)[::_BLOCK_FRAME_COUNT]
 
-    session = _load_session()
-    sample_rate = np.array(RECORDING_SAMPLE_RATE, np.int64)
-    state = np.zeros((2, block_count, _STATE_SIZE), np.float32)
-    probabilities = np.empty(len(windows), np.float32)
-    for step in range(step_count):
-        indices = block_starts + step
-        output, state = session.run(
-            None, {"input": windows[indices], "state": state, "sr": sample_rate}
-        )
-        # The last steps of a block overwrite the unsettled first steps of the next block.
-        probabilities[indices] = output[:, 0]
-    return probabilities[: len(frames)]
+    batches = np.array_split(blocks, math.ceil(block_count / _MAX_BATCH_SIZE))
+    probabilities = np.concatenate(list(_executor.map(_run_batch, batches)))
+    # Only the first block has no predecessor that covers its overlap.
+    first_overlap = probabilities[0, :_OVERLAP_FRAME_COUNT]
+    return np.append(first_overlap, probabilities[:, _OVERLAP_FRAME_COUNT:])[: len(frames)]
 
 
 def warm_up_speech_model() -> None:
     compute_speech_probabilities(np.zeros((1, FRAME_LENGTH), np.float32))
+
+
+def _run_batch(blocks: Samples) -> Samples:
+    """Map `blocks`, indexed by block, sample and step, to probabilities by block and step."""
+    session = _load_session()
+    sample_rate = np.array(RECORDING_SAMPLE_RATE, np.int64)
+    state = np.zeros((2, len(blocks), _STATE_SIZE), np.float32)
+    outputs = []
+    for step in range(_STEP_COUNT):
+        windows = np.ascontiguousarray(blocks[:, :, step])
+        output, state = session.run(None, {"input": windows, "state": state, "sr": sample_rate})
+        outputs.append(output)
+    return np.hstack(outputs)
 
 
 @cached({}, condition=threading.Condition())
