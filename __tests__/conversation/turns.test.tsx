@@ -1,4 +1,4 @@
-import {act, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import type {TextProps} from 'react-native';
 import japanese from '../../app/i18n/locales/ja.json';
@@ -144,3 +144,15 @@ test('level metering renders no text again', async () => {
   expect(services.recorder.subscribeToLevel).toHaveBeenCalled();
   expect(renderText).not.toHaveBeenCalled();
 });
+
+test('a long conversation renders its latest 40 turns, and earlier ones on request', async () => {
+  await openConversation();
+  for (let index = 0; index < 41; index++) {
+    await speakTurn('A');
+  }
+  expect(getHalf('A').getAllByTestId('turn')).toHaveLength(40);
+
+  fireEvent.press(getHalf('A').getByTestId('earlier-turns'));
+
+  expect(getHalf('A').getAllByTestId('turn')).toHaveLength(41);
+}, 180_000);

@@ -16,6 +16,7 @@ interface IconButtonProps {
   iconSize?: number;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  testID?: string;
 }
 
 export function IconButton({
@@ -27,10 +28,12 @@ export function IconButton({
   iconSize = 22,
   isDisabled = false,
   style,
+  testID,
 }: IconButtonProps) {
   const {colors} = useTheme();
   return (
     <Touchable
+      testID={testID}
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}

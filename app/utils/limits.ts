@@ -5,3 +5,8 @@ export const LOW_BALANCE_SECONDS = 60;
 export const MIN_SPEED = 0.5;
 export const MAX_SPEED = 2;
 export const SPEED_STEP = 0.25;
+
+/** Counts code points, as the server does, and ignores outer spaces. */
+export function isTextTooLong(text: string): boolean {
+  return Array.from(text.trim()).length > MAX_TEXT_LENGTH;
+}

@@ -8,7 +8,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectTurn} from '../../redux/selectors/conversation';
 import {editTurn, submitTypedTurn} from '../../redux/thunks/turns';
 import {getNativeTitle} from '../../utils/languages';
-import {MAX_TEXT_LENGTH} from '../../utils/limits';
+import {isTextTooLong, MAX_TEXT_LENGTH} from '../../utils/limits';
 import {AppText} from '../AppText';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
@@ -38,7 +38,7 @@ export function EditSheet({turnId}: {turnId: string | null}) {
   const textLanguage = speakerSide === side ? language : otherLanguage;
   const title = turn ? t('editor.title') : t('controls.type');
   const note = turn ? t('editor.editNote') : t('editor.typeNote');
-  const isTooLong = text.trim().length > MAX_TEXT_LENGTH;
+  const isTooLong = isTextTooLong(text);
 
   function submitText(closeSheet: () => void): void {
     const isAccepted = dispatch(

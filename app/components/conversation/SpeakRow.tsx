@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useIsMirrored} from '../../context/ReaderContext';
+import {RADII} from '../../context/theme';
 import {useTheme} from '../../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {
@@ -109,6 +110,7 @@ export function SpeakRow() {
       </View>
       {speakState === 'paused' && side === 'A' ? (
         <Button
+          size="form"
           icon="play"
           label={t('bar.resume')}
           maxFontScale={1}
@@ -134,8 +136,8 @@ export function SpeakRow() {
 }
 
 const styles = StyleSheet.create({
-  labels: {flex: 1},
-  resume: {maxWidth: '46%', paddingHorizontal: 16},
+  labels: {flex: 1, minWidth: 110},
+  resume: {maxWidth: '45%', paddingHorizontal: 14, borderRadius: RADII.pill},
   trailing: {flex: 1, alignItems: 'flex-end'},
   trailingMirrored: {alignItems: 'flex-start'},
 });

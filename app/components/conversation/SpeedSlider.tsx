@@ -5,14 +5,12 @@ import {createTint, MIN_TOUCH_SIZE} from '../../context/theme';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectSideState} from '../../redux/selectors/conversation';
 import {speedChanged} from '../../redux/slices/sides';
+import {MAX_SPEED, MIN_SPEED, SPEED_STEP} from '../../utils/limits';
 import {AppText} from '../AppText';
 import {Row} from '../Row';
 import {useHalf} from './HalfContext';
 import {useControlColors} from './useControlColors';
 
-const MIN_SPEED = 0.5;
-const MAX_SPEED = 2;
-const SPEED_STEP = 0.25;
 const LABEL_WIDTH = 40;
 const MIN_TRACK_WIDTH = 80;
 

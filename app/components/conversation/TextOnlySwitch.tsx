@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsMirrored} from '../../context/ReaderContext';
 import {RADII} from '../../context/theme';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectSideState} from '../../redux/selectors/conversation';
@@ -13,6 +14,7 @@ import {useControlColors} from './useControlColors';
 export function TextOnlySwitch() {
   const dispatch = useAppDispatch();
   const {side, t} = useHalf();
+  const isMirrored = useIsMirrored();
   const {accent, onAccent, text, textSecondary} = useControlColors();
   const isOn = useAppSelector(state => selectSideState(state, side).textOnly);
 
@@ -28,7 +30,7 @@ export function TextOnlySwitch() {
           variant="chip"
           color={text}
           maxFontSizeMultiplier={1.1}
-          style={styles.label}>
+          style={[styles.label, isMirrored && styles.labelMirrored]}>
           {t('controls.textOnly')}
         </AppText>
         <Row
@@ -52,7 +54,8 @@ export function TextOnlySwitch() {
 
 const styles = StyleSheet.create({
   control: {flexShrink: 1, borderRadius: RADII.inner, paddingHorizontal: 2},
-  label: {flexShrink: 1, fontWeight: '500'},
+  label: {flexShrink: 1, fontWeight: '500', textAlign: 'right'},
+  labelMirrored: {textAlign: 'left'},
   track: {
     width: 34,
     height: 20,

@@ -1,50 +1,74 @@
-import {memo, useCallback} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
-import type {ListRenderItemInfo} from 'react-native';
+import {memo, useLayoutEffect, useRef, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {IconButton} from '../IconButton';
+import {useHalf} from './HalfContext';
 import {LanguageNotes} from './LanguageNotes';
 import {HALF_PADDING} from './layout';
+import {createTurnListScroller} from './turnListScroller';
 import {TurnRow} from './TurnRow';
-import {useFollowNewestTurn} from './useFollowNewestTurn';
 
-/** In list heights. A half's list is short, so this is about 25 rows. */
-const RENDER_WINDOW_SIZE = 11;
+const TURNS_PER_PAGE = 40;
 
-function getTurnKey(turnId: string): string {
-  return turnId;
-}
-
+/**
+ * Renders the latest page of turns, so a long conversation costs no more than
+ * a short one. A virtualized list would mount a new turn frames later.
+ */
 export const TurnList = memo(function TurnListView({
   turnIds,
 }: {
   turnIds: string[];
 }) {
-  const newestTurnId = turnIds[turnIds.length - 1];
-  const {listRef, listProps, newestTurnHandlers} =
-    useFollowNewestTurn(newestTurnId);
-
-  const renderTurn = useCallback(
-    ({item: turnId}: ListRenderItemInfo<string>) =>
-      turnId === newestTurnId ? (
-        <TurnRow isNewest turnId={turnId} {...newestTurnHandlers} />
-      ) : (
-        <TurnRow turnId={turnId} />
-      ),
-    [newestTurnId, newestTurnHandlers],
+  const {t} = useHalf();
+  const listRef = useRef<ScrollView>(null);
+  const [scroller] = useState(() =>
+    createTurnListScroller(y =>
+      listRef.current?.scrollTo({y, animated: false}),
+    ),
   );
+  const newestTurnId = turnIds[turnIds.length - 1];
+  // The next turn returns the list to one page.
+  const [paging, setPaging] = useState({newestTurnId, pageCount: 1});
+  const pageCount = paging.newestTurnId === newestTurnId ? paging.pageCount : 1;
+  const visibleTurnIds = turnIds.slice(-pageCount * TURNS_PER_PAGE);
+
+  useLayoutEffect(scroller.resetNewestTurn, [scroller, newestTurnId]);
+
+  function showEarlierTurns(): void {
+    scroller.prepareForPrepend();
+    setPaging({newestTurnId, pageCount: pageCount + 1});
+  }
 
   return (
-    <FlatList
+    <ScrollView
       ref={listRef}
-      data={turnIds}
-      keyExtractor={getTurnKey}
-      renderItem={renderTurn}
-      ListHeaderComponent={LanguageNotes}
-      initialNumToRender={4}
-      windowSize={RENDER_WINDOW_SIZE}
-      scrollEventThrottle={32}
       contentContainerStyle={styles.content}
-      {...listProps}
-    />
+      onLayout={scroller.onListLayout}
+      onContentSizeChange={scroller.onContentSizeChange}>
+      {visibleTurnIds.length < turnIds.length ? (
+        <IconButton
+          testID="earlier-turns"
+          icon="chevron-double-up"
+          label={t('turn.more')}
+          style={styles.earlier}
+          onPress={showEarlierTurns}
+        />
+      ) : (
+        <LanguageNotes />
+      )}
+      {visibleTurnIds.map(turnId =>
+        turnId === newestTurnId ? (
+          // Its own key mounts the row again, with a layout event, when a turn becomes the newest.
+          <TurnRow
+            key={`newest-${turnId}`}
+            isNewest
+            turnId={turnId}
+            {...scroller.newestTurnHandlers}
+          />
+        ) : (
+          <TurnRow key={turnId} turnId={turnId} />
+        ),
+      )}
+    </ScrollView>
   );
 });
 
@@ -54,4 +78,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: HALF_PADDING,
   },
+  earlier: {alignSelf: 'center'},
 });

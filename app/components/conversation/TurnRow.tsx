@@ -14,7 +14,7 @@ import {CONTROL_MAX_FONT_SCALE} from './layout';
 import {ReplayButton} from './ReplayButton';
 import {getTurnAppearance} from './turnAppearance';
 import {TurnText} from './TurnText';
-import type {NewestTurnLayoutHandlers} from './useFollowNewestTurn';
+import type {NewestTurnLayoutHandlers} from './turnListScroller';
 
 const TAIL_RADIUS = 4;
 
@@ -28,7 +28,7 @@ export const TurnRow = memo(function TurnRowView({
   turnId,
   isNewest = false,
   onRowLayout,
-  onLargeTextLayout,
+  onMainTextLayout,
 }: TurnRowProps) {
   const dispatch = useAppDispatch();
   const theme = useTheme();
@@ -47,7 +47,7 @@ export const TurnRow = memo(function TurnRowView({
     <TurnText
       turn={turn}
       appearance={appearance}
-      onLargeTextLayout={onLargeTextLayout}
+      onMainTextLayout={onMainTextLayout}
     />
   );
   const bubbleStyle = [
@@ -87,6 +87,7 @@ export const TurnRow = memo(function TurnRowView({
         <View
           style={[
             styles.actions,
+            appearance.isOwn && isLarge && styles.besideOriginal,
             !isLarge && (isOnRight ? styles.reversed : styles.inline),
           ]}>
           {turn.status === 'done' && (
@@ -125,5 +126,6 @@ const styles = StyleSheet.create({
   tailLeft: {borderBottomLeftRadius: TAIL_RADIUS},
   tailRight: {borderBottomRightRadius: TAIL_RADIUS},
   actions: {minWidth: 48, alignSelf: 'flex-end'},
+  besideOriginal: {alignSelf: 'flex-start'},
   retry: {maxWidth: '45%', marginHorizontal: 4},
 });

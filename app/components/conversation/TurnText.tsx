@@ -2,9 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import type {LayoutChangeEvent} from 'react-native';
 import type {Turn} from '../../types/conversation';
 import type {LanguageOption} from '../../types/language';
+import {isTurnPending} from '../../utils/turns';
 import {AppText} from '../AppText';
 import {Pronunciation} from '../Pronunciation';
 import {useHalf} from './HalfContext';
+import {useIsCompact} from './layout';
 import type {TurnAppearance} from './turnAppearance';
 import {
   BackTranslationLine,
@@ -13,24 +15,32 @@ import {
   WarningMarks,
 } from './TurnStatus';
 
+/** A longer text would not fit a half at the largest size. */
+const LONG_TEXT_LENGTH = 90;
+
 interface TurnTextProps {
   turn: Turn;
   appearance: TurnAppearance;
-  onLargeTextLayout?(event: LayoutChangeEvent): void;
+  onMainTextLayout?(event: LayoutChangeEvent): void;
 }
 
 /** The original, then the translation. The one in the reader's language is the larger. */
-export function TurnText({turn, appearance, onLargeTextLayout}: TurnTextProps) {
+export function TurnText({turn, appearance, onMainTextLayout}: TurnTextProps) {
   const {language, otherLanguage, t} = useHalf();
   const {isOwn, isLarge, mainColor, secondaryColor, accentColor} = appearance;
-  const isPending = turn.status !== 'done' && turn.status !== 'failed';
+  const isCompact = useIsCompact();
+  const backTranslation = turn.status === 'done' ? turn.backTranslation : null;
 
   function renderMainText(text: string) {
+    const largeVariant =
+      isCompact || text.length > LONG_TEXT_LENGTH ? 'title' : 'turn';
     return (
-      // The key makes a new layout event when the text above it changes.
-      <View key={`${isLarge}-${turn.status}`} onLayout={onLargeTextLayout}>
+      // The key causes a layout event when the text above has changed.
+      <View
+        key={turn.status}
+        onLayout={backTranslation ? undefined : onMainTextLayout}>
         <AppText
-          variant={isLarge ? 'turn' : 'label'}
+          variant={isLarge ? largeVariant : 'label'}
           color={mainColor}
           style={!isLarge && styles.olderText}>
           {text}
@@ -50,6 +60,10 @@ export function TurnText({turn, appearance, onLargeTextLayout}: TurnTextProps) {
     );
   }
 
+  // The marks follow the main text, which is always in view.
+  const warningMarks = turn.status === 'done' && (
+    <WarningMarks warnings={turn.warnings} appearance={appearance} />
+  );
   const labels = [
     isLarge && t(isOwn ? 'you' : 'partner'),
     turn.edited && t('turn.edited'),
@@ -66,7 +80,7 @@ export function TurnText({turn, appearance, onLargeTextLayout}: TurnTextProps) {
         (isOwn
           ? renderMainText(turn.originalText)
           : renderOtherText(turn.originalText, otherLanguage))}
-      {isPending && (
+      {isTurnPending(turn) && (
         <ProgressLine
           hasTranscript={turn.originalText !== ''}
           appearance={appearance}
@@ -75,20 +89,23 @@ export function TurnText({turn, appearance, onLargeTextLayout}: TurnTextProps) {
       {turn.status === 'failed' && <FailureLine failure={turn.failure} />}
       {turn.status === 'done' && (
         <>
+          {isOwn && warningMarks}
           {isOwn
             ? renderOtherText(turn.translatedText, otherLanguage)
             : renderMainText(turn.translatedText)}
+          {!isOwn && warningMarks}
           {isOwn && isLarge && turn.pronunciation && (
             <Pronunciation text={turn.pronunciation} />
           )}
-          {turn.backTranslation && (
-            <BackTranslationLine
-              backTranslation={turn.backTranslation}
-              language={isOwn ? language : otherLanguage}
-              color={secondaryColor}
-            />
+          {backTranslation && (
+            <View onLayout={onMainTextLayout}>
+              <BackTranslationLine
+                backTranslation={backTranslation}
+                language={isOwn ? language : otherLanguage}
+                color={secondaryColor}
+              />
+            </View>
           )}
-          <WarningMarks warnings={turn.warnings} appearance={appearance} />
         </>
       )}
     </View>

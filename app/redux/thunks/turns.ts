@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import type {BackTranslation, Side} from '../../types/conversation';
-import {MAX_TEXT_LENGTH} from '../../utils/limits';
+import {isTextTooLong} from '../../utils/limits';
 import {getOtherSide} from '../../utils/sides';
 import {splitIntoChunks} from '../../utils/textChunks';
 import {getTextForSide} from '../../utils/turns';
@@ -19,8 +19,7 @@ import {sendTurn} from './sendTurn';
 /** Returns the trimmed `text`, or null if it is empty or too long. */
 function parseTurnText(text: string): string | null {
   const trimmedText = text.trim();
-  const {length} = Array.from(trimmedText);
-  return length > 0 && length <= MAX_TEXT_LENGTH ? trimmedText : null;
+  return trimmedText === '' || isTextTooLong(text) ? null : trimmedText;
 }
 
 /** Returns false if the text is invalid or typing is locked. */
