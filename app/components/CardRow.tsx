@@ -19,6 +19,9 @@ export interface CardRowProps {
   isParagraph?: boolean;
 }
 
+/** The title shares its line with an icon and a control, so a long word needs this limit. */
+const ROW_TITLE_MAX_FONT_SCALE = 1.7;
+
 export function CardRow({
   icon,
   title,
@@ -32,7 +35,11 @@ export function CardRow({
     <Row gap={14} style={[styles.row, isParagraph && styles.paragraph]}>
       <IconTile icon={icon} color={color} />
       <View style={styles.text}>
-        <AppText variant={isParagraph ? 'heading' : 'label'}>{title}</AppText>
+        <AppText
+          variant={isParagraph ? 'heading' : 'label'}
+          maxFontSizeMultiplier={ROW_TITLE_MAX_FONT_SCALE}>
+          {title}
+        </AppText>
         {subtitle && (
           <AppText
             variant={isParagraph ? 'detail' : 'caption'}

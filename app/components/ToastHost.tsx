@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type {ToastConfig} from 'react-native-toast-message';
-import {PAGE_PADDING, RADII, SHADOWS} from '../context/theme';
+import {MIN_TOUCH_SIZE, RADII, SHADOWS} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -17,7 +17,7 @@ function ToastCard({type, message}: {type: ToastType; message?: string}) {
   return (
     <Row
       role="alert"
-      gap={12}
+      gap={8}
       style={[
         styles.card,
         {backgroundColor: colors.card, borderColor: colors.divider},
@@ -44,14 +44,15 @@ export function showToast(type: ToastType, message: string): void {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 64} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 4} />;
 }
 
 const styles = StyleSheet.create({
   card: {
-    marginHorizontal: PAGE_PADDING,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
+    // The toast covers a header's title and leaves its buttons free.
+    marginHorizontal: MIN_TOUCH_SIZE + 16,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
     borderRadius: RADII.card,
     borderWidth: 1,
     boxShadow: SHADOWS.floating,

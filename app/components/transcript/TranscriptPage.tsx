@@ -33,7 +33,8 @@ export function TranscriptPage({summary, onDelete}: TranscriptPageProps) {
 
   useEffect(() => {
     dispatch(loadTranscript(summary.id)).then(setTranscript);
-  }, [dispatch, summary.id]);
+    // The summary changes when a turn that was in flight at End is saved.
+  }, [dispatch, summary]);
 
   const header = (
     <Header
