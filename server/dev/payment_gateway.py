@@ -10,7 +10,8 @@ from standardwebhooks.webhooks import Webhook
 
 from tablemate.clock import get_current_time
 from tablemate.payments.gateway import PaymentRequest, require_gateway
-from tablemate.payments.products import PRODUCTS, format_price
+from tablemate.payments.messages import DEFAULT_LOCALE, MESSAGES_BY_LOCALE
+from tablemate.payments.products import format_price
 from tablemate.payments.schemas import Payment, PaymentEvent
 
 blueprint = APIBlueprint(
@@ -54,8 +55,9 @@ def create_signature_headers(webhook: Webhook, body: str) -> dict[str, str]:
 def show_payment_page(payment_request: PaymentRequest) -> str:
     return render_template(
         "payment_gateway.html",
-        product=PRODUCTS[payment_request.product_id],
-        price=format_price(payment_request.amount_cents),
+        locale=DEFAULT_LOCALE,
+        product=MESSAGES_BY_LOCALE[DEFAULT_LOCALE][payment_request.product_id],
+        price=format_price(payment_request.amount_cents, DEFAULT_LOCALE),
         # The form carries the paymentId, so that a double submit is one payment.
         payment_id=f"test_{uuid4().hex}",
     )

@@ -4,8 +4,9 @@ from apiflask import APIBlueprint
 from flask import Response, render_template, url_for
 
 from tablemate.payments.gateway import PaymentRequest, PaymentsUnavailableError, require_gateway
+from tablemate.payments.messages import MESSAGES_BY_LOCALE, select_locale
 from tablemate.payments.orders import InvalidOrderError, decode_order
-from tablemate.payments.products import CURRENCY, PRODUCTS, format_price
+from tablemate.payments.products import CURRENCY, format_price
 from tablemate.rate_limits import limit_requests
 
 SECURITY_HEADERS = {
@@ -48,50 +49,43 @@ def show_order(order_token: str) -> str:
         cancel_url=url_for(".show_cancelled", _external=True),
         failure_url=url_for(".show_failed", _external=True),
     )
+    locale = select_locale()
     return render_template(
         "checkout/order.html",
-        product=PRODUCTS[order.product_id],
-        price=format_price(order.amount_cents),
+        locale=locale,
+        text=MESSAGES_BY_LOCALE[locale]["order"],
+        product=MESSAGES_BY_LOCALE[locale][order.product_id],
+        price=format_price(order.amount_cents, locale),
         payment_url=gateway.create_payment_url(payment_request),
     )
 
 
 @blueprint.get("/complete")
 def show_complete() -> str:
-    return _render_result(
-        "check", "Thank you", "Your minutes appear in the app as soon as your payment is confirmed."
-    )
+    return _render_result("complete", icon="check")
 
 
 @blueprint.get("/cancelled")
 def show_cancelled() -> str:
-    return _render_result(
-        "close", "Payment cancelled", "You weren’t charged. Close this page to go back to Plans."
-    )
+    return _render_result("cancelled", icon="close")
 
 
 @blueprint.get("/failed")
 def show_failed() -> str:
-    return _render_result(
-        "alert",
-        "Payment failed",
-        "You weren’t charged. Close this page and try again, or use another card.",
-    )
+    return _render_result("failed", icon="alert")
 
 
 @blueprint.errorhandler(InvalidOrderError)
 def show_invalid_order(error: InvalidOrderError) -> tuple[str, int]:
-    explanation = "Close this page and choose your plan again in the app."
-    return _render_result("alert", "We can’t find this order", explanation), 404
+    return _render_result("invalidOrder", icon="alert"), 404
 
 
 @blueprint.errorhandler(PaymentsUnavailableError)
 def show_payments_unavailable(error: PaymentsUnavailableError) -> tuple[str, int]:
-    explanation = "You weren’t charged. Please try again later."
-    return _render_result("alert", "Payments are unavailable", explanation), error.status_code
+    return _render_result("unavailable", icon="alert"), error.status_code
 
 
-def _render_result(icon: str, heading: str, explanation: str) -> str:
-    return render_template(
-        "checkout/result.html", icon=icon, heading=heading, explanation=explanation
-    )
+def _render_result(message_group: str, icon: str) -> str:
+    locale = select_locale()
+    text = MESSAGES_BY_LOCALE[locale][message_group]
+    return render_template("checkout/result.html", locale=locale, text=text, icon=icon)

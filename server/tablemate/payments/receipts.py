@@ -6,8 +6,9 @@ from pydantic import BaseModel
 from tablemate.clock import get_current_time
 from tablemate.entitlements.rules import ProductId
 from tablemate.entitlements.schemas import EntitlementBody
+from tablemate.payments.messages import DEFAULT_LOCALE, MESSAGES_BY_LOCALE
 from tablemate.payments.orders import Order
-from tablemate.payments.products import PRODUCTS, format_price
+from tablemate.payments.products import format_price
 from tablemate.payments.schemas import Payment
 
 
@@ -23,18 +24,18 @@ def create_receipt(
     recipient: str, payment: Payment, order: Order, entitlement: EntitlementBody
 ) -> Receipt:
     """Return the receipt of `payment`, where `entitlement` includes the purchase."""
-    product = PRODUCTS[order.product_id]
+    product = MESSAGES_BY_LOCALE[DEFAULT_LOCALE][order.product_id]
     is_pass = order.product_id is ProductId.TRIP_PASS
     valid_until = entitlement.pass_expires_at if is_pass else entitlement.plan_renews_at
     body = render_template(
         "receipt.txt",
         product=product,
-        price=format_price(order.amount_cents),
+        price=format_price(order.amount_cents, DEFAULT_LOCALE),
         payment_id=payment.payment_id,
         paid_at=get_current_time(),
         valid_until=valid_until,
         restore_code=order.install_id,
     )
     return Receipt(
-        recipient=recipient, subject=f"Your Tablemate receipt: {product.name}", body=body
+        recipient=recipient, subject=f"Your Tablemate receipt: {product['name']}", body=body
     )

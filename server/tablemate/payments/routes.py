@@ -7,7 +7,7 @@ from flask_login import login_required
 from tablemate.authentication import SECURITY_SCHEME, get_install_id
 from tablemate.payments.gateway import require_gateway
 from tablemate.payments.orders import Order, encode_order
-from tablemate.payments.products import CURRENCY, PRODUCTS
+from tablemate.payments.products import CURRENCY, PRICES_IN_CENTS
 from tablemate.payments.schemas import CheckoutBody, CheckoutRequest, ProductBody, ProductsBody
 from tablemate.rate_limits import limit_requests
 
@@ -21,8 +21,8 @@ def list_products() -> ProductsBody:
     """List the products and their prices."""
     return ProductsBody(
         products=[
-            ProductBody(id=product.id, amount_cents=product.amount_cents, currency=CURRENCY)
-            for product in PRODUCTS.values()
+            ProductBody(id=product_id, amount_cents=amount_cents, currency=CURRENCY)
+            for product_id, amount_cents in PRICES_IN_CENTS.items()
         ]
     )
 
@@ -43,7 +43,7 @@ def create_checkout(body: CheckoutRequest) -> CheckoutBody:
     order = Order(
         install_id=get_install_id(),
         product_id=body.product_id,
-        amount_cents=PRODUCTS[body.product_id].amount_cents,
+        amount_cents=PRICES_IN_CENTS[body.product_id],
     )
     checkout_url = url_for("checkout.show_order", order_token=encode_order(order), _external=True)
     return CheckoutBody(checkout_url=checkout_url)

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
@@ -6,7 +5,7 @@ import pytest
 
 from tablemate.authentication import INSTALL_ID_HEADER
 from tablemate.entitlements.rules import ProductId
-from tablemate.payments.products import PRODUCTS
+from tablemate.payments.products import PRICES_IN_CENTS
 from test.payments.processor import create_event, get_pass_seconds, post_event, sign_event
 
 NOW = datetime(2027, 3, 1, 9, tzinfo=UTC)
@@ -66,8 +65,7 @@ def test_second_payment_of_the_same_order_is_granted(authorized_client, client, 
 def test_late_payment_is_granted_at_the_old_price_for_the_full_period(
     authorized_client, client, event, time_machine, monkeypatch
 ):
-    repriced_pass = replace(PRODUCTS[ProductId.TRIP_PASS], amount_cents=699)
-    monkeypatch.setitem(PRODUCTS, ProductId.TRIP_PASS, repriced_pass)
+    monkeypatch.setitem(PRICES_IN_CENTS, ProductId.TRIP_PASS, 699)
     time_machine.move_to(NOW.replace(year=2028), tick=False)
 
     post_event(client, event)

@@ -1,4 +1,5 @@
 :root {
+  --bottom-inset: max(12px, env(safe-area-inset-bottom));
   --page: #f6f6f9;
   --card: #ffffff;
   --divider: #e6e6f0;
@@ -40,7 +41,7 @@ body {
   max-width: 440px;
   min-height: 100vh;
   margin: 0 auto;
-  padding: 16px 20px max(12px, env(safe-area-inset-bottom));
+  padding: 16px 20px var(--bottom-inset);
   background: var(--page);
   color: var(--text);
   font: 1rem/1.4 -apple-system, Roboto, system-ui, sans-serif;
@@ -141,6 +142,15 @@ form {
   gap: 8px;
 }
 
+/* The actions stay in view while the order scrolls. */
+footer {
+  position: sticky;
+  bottom: 0;
+  margin: -8px -20px calc(-1 * var(--bottom-inset));
+  padding: 8px 20px var(--bottom-inset);
+  background: var(--page);
+}
+
 .note {
   display: flex;
   align-items: center;
@@ -223,4 +233,24 @@ form {
   width: 48px;
   height: 48px;
   color: var(--on-accent);
+}
+
+@media (max-height: 640px) {
+  body {
+    gap: 10px;
+    padding-top: 12px;
+  }
+
+  .order {
+    padding: 14px 20px;
+  }
+
+  .total {
+    margin-top: 6px;
+    padding-top: 8px;
+  }
+
+  .card li {
+    padding-block: 7px;
+  }
 }
