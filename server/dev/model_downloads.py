@@ -35,24 +35,29 @@ class BackgroundDownloader:
 
     def request_whisper(self) -> None:
         if not has_whisper_files(self._model_directory):
-            self._start(WHISPER_DESCRIPTION, partial(download_whisper, self._model_directory))
+            self._start_download(
+                WHISPER_DESCRIPTION, partial(download_whisper, self._model_directory)
+            )
 
     def request_translation_models(self, source: Language, target: Language) -> None:
         for pair in get_model_pairs(source, target):
             if find_model_files(self._model_directory, pair) is None:
                 download = partial(download_firefox_pair, self._model_directory, pair)
-                self._start(describe_firefox_pair(pair), download)
+                self._start_download(describe_firefox_pair(pair), download)
 
-    def _start(self, description: str, download: Callable[[], None]) -> None:
+    def _start_download(self, description: str, download: Callable[[], None]) -> None:
         with self._lock:
             if description in self._active_descriptions:
                 return
             self._active_descriptions.add(description)
         threading.Thread(
-            target=self._run, args=(description, download), name=DOWNLOAD_THREAD_NAME, daemon=True
+            target=self._run_download,
+            args=(description, download),
+            name=DOWNLOAD_THREAD_NAME,
+            daemon=True,
         ).start()
 
-    def _run(self, description: str, download: Callable[[], None]) -> None:
+    def _run_download(self, description: str, download: Callable[[], None]) -> None:
         try:
             download()
         except DownloadError:

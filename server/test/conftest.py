@@ -1,5 +1,6 @@
 """Shared fixtures. Override `settings`, `engines` or `gateway` to change what `app` is built of."""
 
+from contextlib import closing
 from uuid import uuid4
 
 import psycopg
@@ -12,6 +13,7 @@ from tablemate.database import db
 from tablemate.engines.selection import Engines
 from test.api_client import ApiClient
 from test.databases import create_temporary_database
+from test.deployment.servers import RedisServer
 from test.fakes import FakeSpeaker, FakeTranscriber, FakeTranslator
 
 
@@ -34,6 +36,12 @@ def database(migrated_database):
     with psycopg.connect(migrated_database) as connection:
         connection.execute("DELETE FROM entitlements")
     return migrated_database
+
+
+@pytest.fixture
+def redis_server(tmp_path_factory):
+    with closing(RedisServer(tmp_path_factory.mktemp("redis"))) as server:
+        yield server
 
 
 @pytest.fixture

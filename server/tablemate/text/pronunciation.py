@@ -64,7 +64,7 @@ def _romanize_cantonese(text: str, language: Language) -> str:
     )
 
 
-def _transliterate(overrides: dict[str, str], text: str, _language: Language) -> str:
+def _transliterate_text(overrides: dict[str, str], text: str, _language: Language) -> str:
     def transliterate_letter(match: regex.Match[str]) -> str:
         letter = match[0].lower()
         spelling = overrides.get(letter) or anyascii(letter)
@@ -84,4 +84,4 @@ _ROMANIZERS: dict[str, Callable[[str, Language], str]] = {
     "ja": _romanize_japanese,
     "yue": _romanize_cantonese,
     "zh": _romanize_mandarin,
-} | {subtag: partial(_transliterate, letters) for subtag, letters in _LETTER_OVERRIDES.items()}
+} | {subtag: partial(_transliterate_text, letters) for subtag, letters in _LETTER_OVERRIDES.items()}

@@ -4,7 +4,7 @@ from contextlib import ExitStack, closing
 import pytest
 import socketio
 
-from test.deployment.servers import Gunicorn, RedisServer
+from test.deployment.servers import Gunicorn
 
 
 @pytest.fixture
@@ -23,11 +23,6 @@ def start_server(exit_stack, database, tmp_path_factory):
         return exit_stack.enter_context(closing(server))
 
     return start
-
-
-@pytest.fixture
-def redis_server(exit_stack, tmp_path_factory):
-    return exit_stack.enter_context(closing(RedisServer(tmp_path_factory.mktemp("redis"))))
 
 
 @pytest.fixture

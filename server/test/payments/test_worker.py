@@ -7,7 +7,7 @@ from contextlib import closing
 
 import pytest
 
-from test.deployment.servers import SERVER_DIRECTORY, RedisServer
+from test.deployment.servers import SERVER_DIRECTORY
 from test.payments.processor import create_event, get_pass_seconds, post_event
 from test.payments.smtp_server import BUYER_ADDRESS, add_mail_settings
 from test.waiting import wait_until
@@ -42,14 +42,8 @@ class Worker:
 
 
 @pytest.fixture
-def broker(tmp_path):
-    with closing(RedisServer(tmp_path)) as broker:
-        yield broker
-
-
-@pytest.fixture
-def settings(settings, broker):
-    return add_mail_settings(settings, redis_url=broker.url)
+def settings(settings, redis_server):
+    return add_mail_settings(settings, redis_url=redis_server.url)
 
 
 @pytest.fixture
@@ -70,7 +64,7 @@ def event(authorized_client):
 
 
 def test_worker_sends_the_receipt_and_leaves_no_job_in_redis(
-    broker, client, event, mailbox, worker, install_id
+    redis_server, client, event, mailbox, worker, install_id
 ):
     post_event(client, event)
     worker.wait_for_finished_jobs(1)
@@ -79,13 +73,13 @@ def test_worker_sends_the_receipt_and_leaves_no_job_in_redis(
     [message] = mailbox.messages
     assert message["To"] == BUYER_ADDRESS
     assert str(install_id) in message.get_content()
-    assert set(broker.client.keys()) == set(broker.client.keys("_kombu.binding*"))
+    assert set(redis_server.client.keys()) == set(redis_server.client.keys("_kombu.binding*"))
 
 
-def test_queued_job_reveals_neither_address_nor_install_id(broker, client, event, install_id):
+def test_queued_job_reveals_neither_address_nor_install_id(redis_server, client, event, install_id):
     post_event(client, event)
 
-    [job] = broker.client.lrange(QUEUE_KEY, 0, -1)
+    [job] = redis_server.client.lrange(QUEUE_KEY, 0, -1)
     job_text = job.decode() + base64.b64decode(json.loads(job)["body"]).decode()
     assert BUYER_ADDRESS not in job_text
     assert str(install_id) not in job_text
@@ -107,9 +101,9 @@ def test_worker_retries_a_temporary_refusal_without_logging_the_address(
 
 
 def test_server_sends_the_receipt_itself_while_redis_is_down(
-    broker, authorized_client, event, mailbox
+    redis_server, authorized_client, event, mailbox
 ):
-    broker.close()
+    redis_server.close()
 
     response = post_event(authorized_client, event)
 
@@ -117,12 +111,12 @@ def test_server_sends_the_receipt_itself_while_redis_is_down(
     assert len(mailbox.messages) == 1
 
 
-def test_worker_resumes_after_a_redis_restart(broker, client, event, mailbox, worker):
+def test_worker_resumes_after_a_redis_restart(redis_server, client, event, mailbox, worker):
     post_event(client, event)
     worker.wait_for_finished_jobs(1)
-    broker.close()
+    redis_server.close()
     wait_until(lambda: "Connection to broker lost" in worker.read_log())
-    broker.start()
+    redis_server.start()
     event["data"]["paymentId"] = "payment-2"
 
     post_event(client, event)

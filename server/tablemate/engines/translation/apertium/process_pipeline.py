@@ -57,7 +57,9 @@ class ProcessPipeline:
         try:
             if not self._processes:
                 self._start_processes()
-            response, has_diagnostics = self._exchange(request.encode() + TERMINATOR, deadline)
+            response, has_diagnostics = self._exchange_bytes(
+                request.encode() + TERMINATOR, deadline
+            )
             if has_diagnostics:
                 self._stop_processes()
                 self._start_processes()
@@ -88,7 +90,7 @@ class ProcessPipeline:
             with self._processes.pop() as process:
                 process.kill()
 
-    def _exchange(self, request: bytes, deadline: Deadline) -> tuple[bytes, bool]:
+    def _exchange_bytes(self, request: bytes, deadline: Deadline) -> tuple[bytes, bool]:
         """Return the response, and whether there were diagnostics.
 
         Writes and reads in one loop, since either can block on a full pipe.
