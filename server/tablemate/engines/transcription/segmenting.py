@@ -74,16 +74,19 @@ class SegmentingTranscriber:
         if speech is None:
             return ""
         segments = speech.split_into_segments(self._recognizer.get_max_segment_seconds(language))
+        # The longest segments start first, so that the threads finish at about the same time.
+        indices = sorted(range(len(segments)), key=lambda index: -segments[index].duration_seconds)
         # On a timeout or an error, `map` cancels the segments that have not started.
         transcripts = self._executor.map(
-            lambda segment: self._transcribe_segment(segment, language, deadline),
-            segments,
+            lambda index: self._transcribe_segment(segments[index], language, deadline),
+            indices,
             timeout=deadline.remaining_seconds,
         )
         try:
-            return join_transcripts(transcripts, language)
+            indexed_transcripts = sorted(zip(indices, transcripts, strict=True))
         except TimeoutError:
             raise EngineError(f"The deadline passed during recognition by {self.name}") from None
+        return join_transcripts((text for _, text in indexed_transcripts), language)
 
     def _transcribe_segment(self, segment: Speech, language: Language, deadline: Deadline) -> str:
         """Recognize `segment`, again in two parts if the model looped or returned nothing.
