@@ -76,6 +76,12 @@ def detect_speech(recording: Waveform) -> Speech | None:
     return Speech(frames[is_speech], probabilities[is_speech]) if is_speech.any() else None
 
 
+def warm_up_speech_detection() -> None:
+    """Load the model, and the modules that NumPy imports on first use."""
+    ramp = np.linspace(-1, 1, FRAME_LENGTH, dtype=np.float32)
+    detect_speech(Waveform(ramp, RECORDING_SAMPLE_RATE))
+
+
 def _normalize_level(frames: Samples) -> Samples:
     highest_peaks = np.sort(np.abs(frames).max(axis=1))[-IGNORED_PEAK_FRAME_COUNT - 1 :]
     gain = NORMALIZED_PEAK / max(float(highest_peaks[0]), NORMALIZED_PEAK / MAX_GAIN)

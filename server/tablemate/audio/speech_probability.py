@@ -43,10 +43,6 @@ def compute_speech_probabilities(frames: Samples) -> Samples:
     return np.append(first_overlap, probabilities[:, _OVERLAP_FRAME_COUNT:])[: len(frames)]
 
 
-def warm_up_speech_model() -> None:
-    compute_speech_probabilities(np.zeros((1, FRAME_LENGTH), np.float32))
-
-
 def _run_batch(blocks: Samples) -> Samples:
     """Map `blocks`, indexed by block, sample and step, to probabilities by block and step."""
     session = _load_session()

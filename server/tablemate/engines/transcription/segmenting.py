@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from typing import Protocol
 
-from tablemate.audio.speech_detection import Speech, detect_speech
-from tablemate.audio.speech_probability import warm_up_speech_model
+from tablemate.audio.speech_detection import Speech, detect_speech, warm_up_speech_detection
 from tablemate.audio.waveform import Waveform
 from tablemate.deadline import Deadline
 from tablemate.engines.interfaces import EngineError
@@ -66,7 +65,7 @@ class SegmentingTranscriber:
     def warm_up(self, language: Language) -> None:
         is_fallback = any(other.can_recognize(language) for other in self._preferred_recognizers)
         if self.can_transcribe(language) and not is_fallback:
-            warm_up_speech_model()
+            warm_up_speech_detection()
             self._recognizer.warm_up(language)
 
     def transcribe(self, recording: Waveform, language: Language, deadline: Deadline) -> str:
