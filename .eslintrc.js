@@ -19,6 +19,7 @@ module.exports = {
     'app/types/openapi.ts',
   ],
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['*.ts', '*.tsx'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},

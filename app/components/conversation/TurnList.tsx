@@ -31,7 +31,7 @@ export const TurnList = memo(function TurnListView({
   const pageCount = paging.newestTurnId === newestTurnId ? paging.pageCount : 1;
   const visibleTurnIds = turnIds.slice(-pageCount * TURNS_PER_PAGE);
 
-  useLayoutEffect(scroller.resetNewestTurn, [scroller, newestTurnId]);
+  useLayoutEffect(() => scroller.resetNewestTurn(), [scroller, newestTurnId]);
 
   function showEarlierTurns(): void {
     scroller.prepareForPrepend();
