@@ -12,6 +12,7 @@ import {IconTile} from '../IconTile';
 import {OptionCard} from '../OptionCard';
 import {Sheet} from '../Sheet';
 import {useHalf} from './HalfContext';
+import {useIsCompact} from './layout';
 
 interface VoiceOptionProps {
   voiceMode: VoiceMode;
@@ -47,6 +48,9 @@ function VoiceOption({voiceMode, icon, note}: VoiceOptionProps) {
 export function ConsentSheet() {
   const {colors} = useTheme();
   const {side, language, sideColors, t, setOverlay} = useHalf();
+  const isCompact = useIsCompact();
+  // The partner's sheet is limited to their half.
+  const hasRoomForButton = side === 'A' || !isCompact;
   const myVoiceProfile = useAppSelector(selectMyVoiceProfile);
   const hasTemporaryProfile = useAppSelector(
     state => selectSideState(state, side).voiceMode === 'temporary',
@@ -95,12 +99,14 @@ export function ConsentSheet() {
               }
             />
           </View>
-          <Button
-            size="form"
-            label={t('consent.done')}
-            color={sideColors.accent}
-            onPress={closeSheet}
-          />
+          {hasRoomForButton && (
+            <Button
+              size="form"
+              label={t('consent.done')}
+              color={sideColors.accent}
+              onPress={closeSheet}
+            />
+          )}
         </View>
       )}
     </Sheet>
