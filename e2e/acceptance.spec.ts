@@ -1,3 +1,4 @@
+import {startOfSecond} from 'date-fns';
 import {expect, test} from './support/fixtures';
 import {LABELS} from './support/labels';
 import {expectAudiblePlayback, readPlaybacks} from './support/playback';
@@ -181,7 +182,8 @@ test('Start opens Plans when no minutes are left', async ({phone, page}) => {
 test('a trip pass adds 40:00 that expire in 7 days', async ({phone}) => {
   await phone.launch({balance: {freeSeconds: 0}});
   await phone.openScreen('plans');
-  const timeBeforePayment = Date.now();
+  // The server stores whole seconds.
+  const timeBeforePayment = startOfSecond(Date.now()).getTime();
 
   await phone.plans.buy('tripPass');
 

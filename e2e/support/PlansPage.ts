@@ -1,5 +1,6 @@
 import type {FrameLocator, Page} from '@playwright/test';
 import type {ProductId} from '../../app/types/api';
+import {waitForSheet} from './geometry';
 import {LABELS} from './labels';
 
 export class PlansPage {
@@ -13,6 +14,8 @@ export class PlansPage {
     const {name} = LABELS.plans.products[productId];
     await this.page.getByRole('radio', {name}).click();
     await this.page.getByRole('button', {name: `Buy ${name}`}).click();
+    // Playwright does not notice that a frame is still sliding in.
+    await waitForSheet(this.page.getByRole('dialog'));
   }
 
   /** Goes through the checkout page, and presses `action` on the development gateway. */
