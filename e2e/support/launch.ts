@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
+import {buildSettings} from '../../__tests__/support/factories';
 import {createPersistence} from '../../app/services/persistence';
 import type {ConversationSummary, SavedTurn} from '../../app/types/history';
 import type {Settings} from '../../app/types/settings';
@@ -9,17 +10,6 @@ import {previewSettings, type PreviewSettings} from '../../dev/settings';
 
 export const REGULAR_SCREEN = {width: 390, height: 844};
 export const SMALL_SCREEN = {width: 360, height: 640};
-
-const ONBOARDED_SETTINGS: Settings = {
-  historyEnabled: false,
-  retentionDays: 7,
-  defaultInputMode: 'tap',
-  onboarded: true,
-  langA: 'en-US',
-  langB: 'ja-JP',
-  recentLanguages: [],
-  tone: 'auto',
-};
 
 export interface Balance {
   freeSeconds: number;
@@ -50,7 +40,7 @@ async function encodeStorage(state: PhoneState) {
     removeMany: async keys => keys.forEach(key => delete entries[key]),
   });
   if (state.settings !== null) {
-    await persistence.writeSettings({...ONBOARDED_SETTINGS, ...state.settings});
+    await persistence.writeSettings(buildSettings(state.settings));
   }
   if (state.myVoice) {
     await persistence.writeMyVoice(state.myVoice);
