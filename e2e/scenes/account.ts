@@ -1,7 +1,7 @@
 import {LABELS} from '../support/labels';
 import type {Phone} from '../support/Phone';
 import {MY_VOICE} from '../support/sampleData';
-import {failRequests, holdRequests, waitForText} from './scene';
+import {failRequests, leaveRequestsPending, waitForText} from './scene';
 import type {Scene} from './scene';
 
 const {myVoice, plans, restore} = LABELS;
@@ -21,7 +21,7 @@ export const ACCOUNT_SCENES: Scene[] = [
   {name: 'plans-large-text', state: {preview: {fontScale: 2}}, open: openPlans},
   {
     name: 'plans-loading',
-    prepare: page => holdRequests(page, '/v1/products'),
+    prepare: page => leaveRequestsPending(page, '/v1/products'),
     open: phone => phone.openScreen('plans'),
   },
   {

@@ -3,7 +3,7 @@ import {LABELS} from '../support/labels';
 import type {Phone} from '../support/Phone';
 import {
   failRequests,
-  holdRequests,
+  leaveRequestsPending,
   overrideResponses,
   waitForText,
 } from './scene';
@@ -12,7 +12,7 @@ import type {Scene} from './scene';
 const {banner, bar, turn} = LABELS.conversation;
 
 /** Starts a conversation and speaks the first `turnCount` lines of the sample dialogue. */
-export async function holdConversation(
+export async function startSampleConversation(
   phone: Phone,
   turnCount: number,
 ): Promise<ConversationPage> {
@@ -25,12 +25,15 @@ export async function holdConversation(
 }
 
 export const CONVERSATION_SCENES: Scene[] = [
-  {name: 'conversation-start', open: phone => holdConversation(phone, 0)},
-  {name: 'conversation', open: phone => holdConversation(phone, 4)},
+  {
+    name: 'conversation-start',
+    open: phone => startSampleConversation(phone, 0),
+  },
+  {name: 'conversation', open: phone => startSampleConversation(phone, 4)},
   {
     name: 'conversation-partner-speaking',
     async open(phone) {
-      const {sideB} = await holdConversation(phone, 3);
+      const {sideB} = await startSampleConversation(phone, 3);
       await sideB.speakButton.click();
       await waitForText(phone, sideB.labels.recording.speakNow);
     },
@@ -38,8 +41,8 @@ export const CONVERSATION_SCENES: Scene[] = [
   {
     name: 'conversation-transcribing',
     async open(phone) {
-      const {sideB} = await holdConversation(phone, 1);
-      await holdRequests(phone.page, '/v1/turn');
+      const {sideB} = await startSampleConversation(phone, 1);
+      await leaveRequestsPending(phone.page, '/v1/turn');
       await sideB.record();
     },
   },
@@ -47,7 +50,7 @@ export const CONVERSATION_SCENES: Scene[] = [
     name: 'conversation-failed-and-translating',
     state: {settings: {langB: 'es-MX'}},
     async open(phone) {
-      const {sideA, sideB} = await holdConversation(phone, 0);
+      const {sideA, sideB} = await startSampleConversation(phone, 0);
       await failRequests(phone.page, '/v1/turn');
       await sideA.record();
       await sideA.retryButton.waitFor();
@@ -61,14 +64,14 @@ export const CONVERSATION_SCENES: Scene[] = [
     name: 'conversation-check-numbers',
     prepare: page =>
       overrideResponses(page, '/v1/turn', {warnings: ['numberMismatch']}),
-    open: phone => holdConversation(phone, 1),
+    open: phone => startSampleConversation(phone, 1),
   },
   {
     name: 'conversation-silence',
     prepare: page =>
       page.route('**/v1/turn', route => route.fulfill({json: {silence: true}})),
     async open(phone) {
-      const {sideA} = await holdConversation(phone, 0);
+      const {sideA} = await startSampleConversation(phone, 0);
       await sideA.record();
     },
   },
@@ -76,7 +79,7 @@ export const CONVERSATION_SCENES: Scene[] = [
     name: 'conversation-offline',
     state: {settings: {langB: 'ar-SA'}},
     async open(phone) {
-      await holdConversation(phone, 2);
+      await startSampleConversation(phone, 2);
       await phone.changePreviewSettings({network: 'offline'});
       await waitForText(phone, banner.offline);
     },
@@ -84,17 +87,17 @@ export const CONVERSATION_SCENES: Scene[] = [
   {
     name: 'conversation-low-balance',
     state: {balance: {freeSeconds: 62}},
-    open: phone => holdConversation(phone, 1),
+    open: phone => startSampleConversation(phone, 1),
   },
   {
     name: 'conversation-out-of-minutes',
     state: {settings: {langB: 'de-DE'}, balance: {freeSeconds: 8}},
-    open: phone => holdConversation(phone, 2),
+    open: phone => startSampleConversation(phone, 2),
   },
   {
     name: 'conversation-paused',
     async open(phone) {
-      await holdConversation(phone, 3);
+      await startSampleConversation(phone, 3);
       await phone.getButton(bar.pause).click();
       await waitForText(phone, banner.paused);
     },
@@ -102,38 +105,38 @@ export const CONVERSATION_SCENES: Scene[] = [
   {
     name: 'conversation-microphone-denied',
     state: {preview: {microphonePermission: 'denied'}},
-    open: phone => holdConversation(phone, 0),
+    open: phone => startSampleConversation(phone, 0),
   },
   {
     name: 'conversation-no-voice',
     state: {settings: {langB: 'th-TH'}},
-    open: phone => holdConversation(phone, 1),
+    open: phone => startSampleConversation(phone, 1),
   },
   {
     name: 'conversation-must-type',
     state: {settings: {langB: 'fr-FR'}, preview: {sampleDialogue: 'off'}},
-    open: phone => holdConversation(phone, 0),
+    open: phone => startSampleConversation(phone, 0),
   },
   {
     name: 'conversation-language-unavailable',
     state: {preview: {sampleDialogue: 'off'}},
     async open(phone) {
-      await holdConversation(phone, 0);
+      await startSampleConversation(phone, 0);
       await waitForText(phone, banner.languageUnavailable);
     },
   },
   {
     name: 'conversation-large-text',
     state: {preview: {fontScale: 2}},
-    open: phone => holdConversation(phone, 2),
+    open: phone => startSampleConversation(phone, 2),
   },
   {
     name: 'end-summary-saved',
     state: {settings: {historyEnabled: true}},
-    open: async phone => (await holdConversation(phone, 2)).end(),
+    open: async phone => (await startSampleConversation(phone, 2)).end(),
   },
   {
     name: 'end-summary-discarded',
-    open: async phone => (await holdConversation(phone, 1)).end(),
+    open: async phone => (await startSampleConversation(phone, 1)).end(),
   },
 ];

@@ -1,7 +1,7 @@
 import {LABELS} from '../support/labels';
 import type {Phone} from '../support/Phone';
 import {buildConversation, DIALOGUE, HOUR_MS} from '../support/sampleData';
-import {holdConversation} from './conversation';
+import {startSampleConversation} from './conversation';
 import {waitForText} from './scene';
 import type {Scene} from './scene';
 
@@ -44,7 +44,7 @@ export const HISTORY_SCENES: Scene[] = [
     name: 'transcript',
     state: {settings: {historyEnabled: true}},
     async open(phone) {
-      await (await holdConversation(phone, 5)).end();
+      await (await startSampleConversation(phone, 5)).end();
       await phone.getButton(endSummary.transcript.saved).click();
       await waitForText(phone, DIALOGUE[0].ja);
     },

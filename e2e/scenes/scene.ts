@@ -23,7 +23,7 @@ export function waitForText(phone: Phone, text: string): Promise<void> {
 }
 
 /** Leaves every request for `path` unanswered. */
-export function holdRequests(page: Page, path: string) {
+export function leaveRequestsPending(page: Page, path: string) {
   return page.route(`**${path}`, () => {});
 }
 

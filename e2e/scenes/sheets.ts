@@ -2,13 +2,13 @@ import {waitForSheet} from '../support/geometry';
 import {LABELS} from '../support/labels';
 import type {Phone} from '../support/Phone';
 import {DIALOGUE, MY_VOICE} from '../support/sampleData';
-import {holdConversation} from './conversation';
+import {startSampleConversation} from './conversation';
 import type {Scene} from './scene';
 
 const {turn} = LABELS.conversation;
 
 async function openTurnMenu(phone: Phone): Promise<void> {
-  const {sideA} = await holdConversation(phone, 1);
+  const {sideA} = await startSampleConversation(phone, 1);
   await sideA.turns.getByRole('button', {name: turn.more}).click();
 }
 
@@ -22,17 +22,17 @@ export const SHEET_SCENES: Scene[] = [
     name: 'consent-owner',
     state: {myVoice: MY_VOICE},
     open: async phone =>
-      (await holdConversation(phone, 1)).sideA.openConsentSheet(),
+      (await startSampleConversation(phone, 1)).sideA.openConsentSheet(),
   },
   {
     name: 'consent-partner',
     open: async phone =>
-      (await holdConversation(phone, 1)).sideB.openConsentSheet(),
+      (await startSampleConversation(phone, 1)).sideB.openConsentSheet(),
   },
   {
     name: 'edit',
     async open(phone) {
-      const {sideA} = await holdConversation(phone, 1);
+      const {sideA} = await startSampleConversation(phone, 1);
       await sideA.turns.getByText(DIALOGUE[0].en).click();
       await waitForSheet(phone.page.getByTestId('edit-sheet'));
     },
@@ -40,7 +40,7 @@ export const SHEET_SCENES: Scene[] = [
   {
     name: 'type-partner',
     async open(phone) {
-      const {sideB} = await holdConversation(phone, 0);
+      const {sideB} = await startSampleConversation(phone, 0);
       await phone.getButton(sideB.labels.controls.type).click();
       await waitForSheet(phone.page.getByTestId('edit-sheet'));
     },
