@@ -10,12 +10,17 @@ const SCROLL_STEP = 80;
 
 test.use({viewport: SMALL_SCREEN});
 
-/** Scrolls the list under the pointer with the wheel until `word` is readable. */
+/** Scrolls the list under the pointer until `word` is readable. Fails if the list ends first. */
 async function scrollToWord(page: Page, text: Locator, word: string) {
-  await expect(async () => {
+  const getWordY = async () => (await getTextBox(text, word)).y;
+  while (!(await isTextReadable(text, word))) {
+    const previousY = await getWordY();
     await page.mouse.wheel(0, SCROLL_STEP);
-    expect(await isTextReadable(text, word)).toBe(true);
-  }).toPass({intervals: [0], timeout: 30_000});
+    // `wheel` resolves before the list scrolls, and `isTextReadable` needs a stationary word.
+    await expect
+      .poll(getWordY, {message: `The list ends before "${word}" is readable.`})
+      .not.toBe(previousY);
+  }
 }
 
 test('40 words at 200% on a small screen can be read to the end on both sides', async ({
