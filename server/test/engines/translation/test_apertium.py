@@ -9,6 +9,7 @@ from tablemate.deadline import Deadline
 from tablemate.engines.interfaces import EngineError
 from tablemate.engines.translation.apertium import modes
 from tablemate.engines.translation.apertium.modes import find_modes
+from tablemate.engines.translation.apertium.spelling import normalize_spelling
 from tablemate.engines.translation.apertium.stream_format import LexicalUnit, decode_text
 from tablemate.engines.translation.apertium.translator import ApertiumTranslator
 from tablemate.languages import ENGLISH, LANGUAGES
@@ -143,6 +144,18 @@ def test_control_characters_and_whitespace_are_one_space(translator, separator):
 def test_typographic_apostrophes_and_decomposed_accents_are_understood(translator):
     assert translate_to_spanish(translator, "I can’t go.") == "No puedo ir."
     assert translate_text(translator, "El a\u0301rbol.", "es-MX", "en-US") == "The tree."
+
+
+@pytest.mark.parametrize("text", ["Sorry.", "I'm sorry.", "excuse me."])
+@pytest.mark.parametrize(
+    ("target_code", "expected_text"), [("es-MX", "Perdón."), ("fr-FR", "Pardon.")]
+)
+def test_apology_is_translated_as_an_apology(translator, text, target_code, expected_text):
+    assert translate_text(translator, text, "en-US", target_code) == expected_text
+
+
+def test_sorry_inside_a_clause_is_not_rewritten():
+    assert normalize_spelling("He felt sorry.", "en") == "He felt sorry."
 
 
 @pytest.mark.parametrize(

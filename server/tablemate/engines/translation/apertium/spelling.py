@@ -27,11 +27,19 @@ ENGLISH_REWRITES = [
     ),
     _compile_word_rewrite("(you|they)(re|ve|ll)", r"\1'\2"),
     _compile_word_rewrite("(that|there|what|where)s", r"\1's"),
-    _compile_word_rewrite("i'?(m|ve)", r"I'\1"),
+    _compile_word_rewrite("i'?m", "I am"),
+    _compile_word_rewrite("i'?ve", "I've"),
     _compile_word_rewrite("i('d|'ll)?", r"I\1"),
     _compile_word_rewrite(r"(\p{L}+)'ll", r"\1 will"),
     # Before a proper noun, the tagger takes this for a possessive.
     _compile_word_rewrite("(name)'s", r"\1 is"),
+    # As a clause of their own, these become "sad", "I seat it" or "I excuse myself myself".
+    (
+        regex.compile(
+            r"(?<=^|[.,;:!?] )(?:(?:I am )?sorry|excuse me)(?=[.,;:!?](?: |$)|$)", regex.IGNORECASE
+        ),
+        "pardon",
+    ),
 ]
 
 
