@@ -48,6 +48,13 @@ def join_waveforms(*waveforms: Waveform) -> Waveform:
     return _to_waveform(np.concatenate([waveform.samples for waveform in waveforms]))
 
 
+def add_background(speech: Waveform, background: Waveform, signal_to_noise_db: float) -> Waveform:
+    """Return `speech` mixed with `background`, which is repeated or cut to the same length."""
+    samples = np.resize(background.samples, len(speech.samples))
+    gain = speech.samples.std() / samples.std() / 10 ** (signal_to_noise_db / 20)
+    return _to_waveform(speech.samples + gain * samples)
+
+
 def encode_aac(waveform: Waveform, sample_rate: int = 22_050, layout: str = "mono") -> bytes:
     """Encode as the app does on a phone: AAC in MP4 at 64 kbit/s."""
     return _encode(waveform, "mp4", "aac", sample_rate, layout)

@@ -18,13 +18,30 @@ _WINDOW_LENGTH = FRAME_LENGTH - _LAG_COUNT
 _LOW_PASS_RESPONSE = 1 / (1 + (np.fft.rfftfreq(FRAME_LENGTH, 1 / FRAME_SAMPLE_RATE) / 1_600) ** 4)
 _MAX_APERIODICITY = 0.3
 _OCTAVE_COST = 0.015
+_USUAL_DEVIATION_OCTAVES = 2 / 3
+_DEVIATION_COST = 0.4
 
 
 def estimate_pitches(frames: Samples) -> NDArray[np.float64]:
     """Return the pitch in Hz of each row of `frames`, or NaN where it is unvoiced.
 
-    Each row has FRAME_LENGTH samples at FRAME_SAMPLE_RATE.
+    The rows are of one voice, and each has FRAME_LENGTH samples at FRAME_SAMPLE_RATE.
     """
+    periods, depths = _find_minima(frames)
+    # Every multiple of the period is a minimum too, so a longer period must be clearly deeper.
+    costs = depths + _OCTAVE_COST * np.log2(periods)
+    voiced_periods = _select_periods(periods, depths, costs)
+    if not np.isnan(voiced_periods).all():
+        # If the microphone cuts the fundamental, the second harmonic wins in some frames. So a
+        # period that is far from the voice's median must be clearly deeper too.
+        deviations = np.abs(np.log2(periods / np.nanmedian(voiced_periods)))
+        costs += _DEVIATION_COST * np.maximum(0, deviations - _USUAL_DEVIATION_OCTAVES)
+        voiced_periods = _select_periods(periods, depths, costs)
+    return FRAME_SAMPLE_RATE / voiced_periods
+
+
+def _find_minima(frames: Samples) -> tuple[NDArray[np.float64], NDArray[np.float64]]:
+    """Return the period and depth at each frame and lag. Only a minimum has a finite depth."""
     aperiodicity = _compute_aperiodicity(frames)
     before = aperiodicity[:, _MIN_LAG - 1 : -2]
     centre = aperiodicity[:, _MIN_LAG:-1]
@@ -35,11 +52,15 @@ def estimate_pitches(frames: Samples) -> NDArray[np.float64]:
     offsets = (before - after) / np.where(is_minimum, 2 * (before - 2 * centre + after), np.inf)
     periods = np.arange(_MIN_LAG, _MAX_LAG + 1) + offsets
     depths = np.where(is_minimum, centre - (before - after) * offsets / 4, np.inf)
+    return periods, depths
 
-    # Every multiple of the period is a minimum too, so a longer period must be clearly deeper.
-    selection = np.arange(len(frames)), (depths + _OCTAVE_COST * np.log2(periods)).argmin(axis=1)
-    is_voiced = depths[selection] < _MAX_APERIODICITY
-    return np.where(is_voiced, FRAME_SAMPLE_RATE / periods[selection], np.nan)
+
+def _select_periods(
+    periods: NDArray[np.float64], depths: NDArray[np.float64], costs: NDArray[np.float64]
+) -> NDArray[np.float64]:
+    """Return each frame's period of the lowest cost, or NaN if that minimum is too shallow."""
+    selection = np.arange(len(costs)), costs.argmin(axis=1)
+    return np.where(depths[selection] < _MAX_APERIODICITY, periods[selection], np.nan)
 
 
 def _compute_aperiodicity(frames: Samples) -> NDArray[np.float64]:

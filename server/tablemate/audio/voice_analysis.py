@@ -24,7 +24,9 @@ MIN_SPEECH_SECONDS_FOR_RATE = 8
 
 _FRAMES_PER_SECOND = 50
 _MAX_ANALYZED_FRAME_COUNT = 600
-_SPEECH_RANGE_DB = 25
+_MIN_SPEECH_RANGE_DB = 10
+_MAX_SPEECH_RANGE_DB = 25
+_BACKGROUND_MARGIN_DB = 9
 _MAX_PAUSE_SECONDS = 0.5
 _MIN_SYLLABLE_PROMINENCE_DB = 2
 
@@ -40,7 +42,7 @@ def extract_voice_features(
     # Unlike frames.var, this does not copy the overlapping frames.
     variances = np.einsum("ij,ij->i", frames, frames) / FRAME_LENGTH - frames.mean(axis=1) ** 2
     levels_db = 10 * np.log10(np.maximum(variances, 1e-12))
-    speech_threshold_db = float(np.percentile(levels_db, 98)) - _SPEECH_RANGE_DB
+    speech_threshold_db = _compute_speech_threshold(levels_db)
     loud_indices = np.flatnonzero(levels_db > speech_threshold_db)
 
     stride = math.ceil(len(loud_indices) / _MAX_ANALYZED_FRAME_COUNT)
@@ -64,6 +66,18 @@ def extract_voice_features(
 def get_semitones(from_hz: float, to_hz: float) -> float:
     """Return the interval from `from_hz` to `to_hz`, negative if the pitch falls."""
     return 12 * math.log2(to_hz / from_hz)
+
+
+def _compute_speech_threshold(levels_db: Samples) -> float:
+    """Return the level in dB that separates the speaker from pauses and from background music."""
+    background_db, peak_db = np.percentile(levels_db, [10, 98])
+    return float(
+        np.clip(
+            background_db + _BACKGROUND_MARGIN_DB,
+            peak_db - _MAX_SPEECH_RANGE_DB,
+            peak_db - _MIN_SPEECH_RANGE_DB,
+        )
+    )
 
 
 def _measure_syllable_rate(levels_db: Samples, speech_threshold_db: float) -> float | None:

@@ -5,6 +5,7 @@ from tablemate.audio.voice_analysis import extract_voice_features
 from tablemate.audio.waveform import Waveform
 from test.recordings import (
     DICKENS_SPEECH,
+    add_background,
     create_noise,
     create_silence,
     join_waveforms,
@@ -29,6 +30,24 @@ def test_pitch_is_measured_in_noise(pitch_hz):
     noisy_samples = sound.samples + create_noise(2, peak=0.15).samples
 
     assert measure_pitch_error(Waveform(noisy_samples, sound.sample_rate), pitch_hz) < 0.5
+
+
+@pytest.mark.parametrize("pitch_hz", [130, 220])
+def test_music_in_the_pauses_is_not_taken_for_the_voice(pitch_hz):
+    speech = join_waveforms(create_silence(2), create_voiced_sound(pitch_hz), create_silence(2))
+    recording = add_background(speech, create_voiced_sound(82), signal_to_noise_db=15)
+
+    assert measure_pitch_error(recording, pitch_hz) < 0.5
+
+
+def test_vowels_with_a_dominant_second_harmonic_do_not_raise_the_pitch():
+    vowels = [create_voiced_sound(pitch_hz, seconds=0.4) for pitch_hz in (100, 110, 120, 130, 140)]
+    # The even harmonics of 120 Hz, with the odd ones 26 dB lower.
+    filtered_vowel = add_background(
+        create_voiced_sound(240, seconds=1.2), create_voiced_sound(120), signal_to_noise_db=26
+    )
+
+    assert measure_pitch_error(join_waveforms(*vowels, filtered_vowel), 120) < 0.5
 
 
 def test_spread_is_the_interval_between_low_and_high_notes():
