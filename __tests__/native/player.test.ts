@@ -63,6 +63,32 @@ describe('speed', () => {
     expect(sound).toMatchObject({isPlaying: true, speed: 1.5});
   });
 
+  it('changes during a playback', async () => {
+    const {player, sound, startPlayback} = createAudio('android');
+    await startPlayback(1);
+    await player.setSpeed(0.5);
+    expect(sound).toMatchObject({isPlaying: true, speed: 0.5});
+  });
+
+  it('changes during the download, when Android has no player yet', async () => {
+    const {finishDownload, player, sound, startDownload} =
+      createAudio('android');
+    await startDownload(1);
+    await player.setSpeed(0.5);
+    await finishDownload();
+    expect(sound).toMatchObject({isPlaying: true, speed: 0.5});
+  });
+
+  it('is ignored after the playback has ended', async () => {
+    const {player, sound, startPlayback} = createAudio('android');
+    await startPlayback(1);
+    sound.emitEnd();
+    await advanceTime();
+    await player.setSpeed(0.5);
+    expect(sound.speed).toBe(1);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   it('does not carry over to the next playback on iOS', async () => {
     const {sound, startPlayback} = createAudio('ios');
     await startPlayback(2);
@@ -100,6 +126,15 @@ describe('end of playback', () => {
     expect(playback.status).toBe('pending');
     await advanceTime(END_TIMEOUT_MS);
     expect(playback.status).toBe('resolved');
+  });
+
+  it('does not time out early after the speed is lowered', async () => {
+    const {player, sound, startPlayback} = createAudio();
+    const playback = await startPlayback(2);
+    sound.emitProgress(0, 50_000);
+    await player.setSpeed(0.5);
+    await advanceTime(100_000);
+    expect(playback.status).toBe('pending');
   });
 
   it('times out if the player emits no event at all', async () => {

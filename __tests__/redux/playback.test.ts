@@ -129,6 +129,22 @@ describe('per-side controls', () => {
     ]);
   });
 
+  test('a new speed applies to what that side is hearing', async () => {
+    const app = await launchConversation();
+    await app.typeTurn('A', 'One');
+    app.dispatch(speedChanged({side: 'B', speed: 0.5}));
+
+    expect(app.player.setSpeed.mock.calls).toEqual([[0.5]]);
+  });
+
+  test('a new speed does not apply to what the other side is hearing', async () => {
+    const app = await launchConversation();
+    await app.typeTurn('A', 'One');
+    app.dispatch(speedChanged({side: 'A', speed: 0.5}));
+
+    expect(app.player.setSpeed).not.toHaveBeenCalled();
+  });
+
   test.each([
     [0.1, 0.5],
     [1.2500001, 1.25],

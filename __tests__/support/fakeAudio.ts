@@ -70,6 +70,7 @@ export function createFakePlayer() {
         resolvePlayback = resolve;
       });
     },
+    async setSpeed(_speed: number) {},
     async stop() {
       player.finish();
     },

@@ -3,6 +3,7 @@ import {selectShouldKeepAwake} from './selectors/conversation';
 import {selectIsBalanceLow} from './selectors/entitlement';
 import {selectNextQueuedSpeech} from './selectors/playback';
 import {playbackFinished} from './slices/playback';
+import {speedChanged} from './slices/sides';
 import type {AppDispatch, RootState, ThunkExtra} from './store';
 import {saveTemporaryProfiles} from './thunks/consent';
 import {showNotice} from './thunks/notices';
@@ -38,6 +39,17 @@ export function createListeners(extra: ThunkExtra) {
   startListening({
     predicate: (_action, state) => selectNextQueuedSpeech(state) !== null,
     effect: (_action, {dispatch}) => dispatch(playNextSpeech()),
+  });
+
+  startListening({
+    actionCreator: speedChanged,
+    effect({payload: {side}}, {getState}) {
+      const {playback, sides} = getState();
+      if (playback.current?.listener === side) {
+        // After a failure the playback continues at its previous speed.
+        extra.player.setSpeed(sides[side].speed).catch(() => {});
+      }
+    },
   });
 
   startListening({

@@ -28,6 +28,8 @@ export interface Recorder {
 export interface Player {
   /** Resolves when playback ends or is stopped; rejects if `url` cannot be played. */
   play(url: string, speed: number): Promise<void>;
+  /** Changes the speed of the playback that is loading or playing, if there is one. */
+  setSpeed(speed: number): Promise<void>;
   /** Also cancels a playback that is still loading. */
   stop(): Promise<void>;
 }

@@ -12,6 +12,13 @@ export const END_TIMEOUT_MS = 2_000;
 /** Replaces the end timeout until the first progress event reports the duration. */
 export const PROGRESS_TIMEOUT_MS = 60_000;
 
+interface PlaybackControls {
+  stopRequest: Deferred;
+  speed: number;
+  /** Passes `speed` to the native player. Null unless the file is playing. */
+  applySpeed: (() => Promise<void>) | null;
+}
+
 /** Given a URL, iOS's player would download it with no way to cancel. */
 async function downloadFile(
   url: string,
@@ -30,12 +37,23 @@ async function downloadFile(
 async function playFile(
   sound: Sound,
   path: string,
-  speed: number,
-  stopRequest: Deferred,
+  controls: PlaybackControls,
 ): Promise<void> {
   const ended = createDeferred();
-  let timeout = setTimeout(ended.resolve, PROGRESS_TIMEOUT_MS);
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  let durationMs: number | null = null;
   let isAwaitingDuration = true;
+
+  function restartTimeout() {
+    clearTimeout(timeout);
+    timeout = setTimeout(
+      ended.resolve,
+      durationMs === null
+        ? PROGRESS_TIMEOUT_MS
+        : durationMs / controls.speed + END_TIMEOUT_MS,
+    );
+  }
+
   sound.addPlaybackEndListener(ended.resolve);
   sound.addPlayBackListener(({duration}) => {
     // Events that were already dispatched can arrive after the listener's removal.
@@ -43,20 +61,25 @@ async function playFile(
       isAwaitingDuration = false;
       // With a progress listener, iOS reports the end 100 ms early.
       sound.removePlayBackListener();
-      clearTimeout(timeout);
-      timeout = setTimeout(ended.resolve, duration / speed + END_TIMEOUT_MS);
+      durationMs = duration;
+      restartTimeout();
     }
   });
 
   try {
     // iOS starts at the previous speed. Android starts at 1 and rejects a speed without a player.
     if (Platform.OS === 'ios') {
-      await sound.setPlaybackSpeed(speed);
+      await sound.setPlaybackSpeed(controls.speed);
     }
     await sound.startPlayer(path);
-    await sound.setPlaybackSpeed(speed);
-    await Promise.race([ended.promise, stopRequest.promise]);
+    controls.applySpeed = async () => {
+      restartTimeout();
+      await sound.setPlaybackSpeed(controls.speed);
+    };
+    await controls.applySpeed();
+    await Promise.race([ended.promise, controls.stopRequest.promise]);
   } finally {
+    controls.applySpeed = null;
     isAwaitingDuration = false;
     clearTimeout(timeout);
     sound.removePlayBackListener();
@@ -67,19 +90,20 @@ async function playFile(
 
 export function createPlayer(soundQueue: SoundQueue): Player {
   const directory = createCacheDirectory('playback');
-  let latestStopRequest: Deferred | null = null;
+  let latestControls: PlaybackControls | null = null;
 
   // Deletes what a killed process left. A failed deletion is repeated at the next launch.
   directory.deleteAllFiles().catch(() => {});
 
-  async function playUrl(url: string, speed: number, stopRequest: Deferred) {
+  async function playUrl(url: string, controls: PlaybackControls) {
+    const {stopRequest} = controls;
     const path = await directory.createFilePath('mp3');
     try {
       // The download is outside the queue, so a recording never waits for it.
       await downloadFile(url, path, stopRequest);
       await soundQueue.enqueue(async sound => {
         if (!stopRequest.isResolved) {
-          await playFile(sound, path, speed, stopRequest);
+          await playFile(sound, path, controls);
         }
       });
     } finally {
@@ -89,16 +113,21 @@ export function createPlayer(soundQueue: SoundQueue): Player {
 
   return {
     play(url, speed) {
-      latestStopRequest?.resolve();
-      const stopRequest = createDeferred();
-      latestStopRequest = stopRequest;
+      latestControls?.stopRequest.resolve();
+      latestControls = {stopRequest: createDeferred(), speed, applySpeed: null};
       return Promise.race([
-        stopRequest.promise,
-        playUrl(url, speed, stopRequest),
+        latestControls.stopRequest.promise,
+        playUrl(url, latestControls),
       ]);
     },
+    async setSpeed(speed) {
+      if (latestControls) {
+        latestControls.speed = speed;
+        await latestControls.applySpeed?.();
+      }
+    },
     async stop() {
-      latestStopRequest?.resolve();
+      latestControls?.stopRequest.resolve();
     },
   };
 }
