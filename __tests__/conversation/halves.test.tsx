@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import arabic from '../../app/i18n/locales/ar.json';
 import japanese from '../../app/i18n/locales/ja.json';
 import thai from '../../app/i18n/locales/th.json';
+import {advanceSeconds, installFakeTimers} from '../screens/screenDriver';
 import {buildEntitlement} from '../support/factories';
 import {createFakeServices} from '../support/fakeServices';
 import {
@@ -11,6 +12,8 @@ import {
   speakTurn,
   tapSpeakButton,
 } from './conversationDriver';
+
+afterEach(() => jest.useRealTimers());
 
 describe('the language of a half', () => {
   test('each person is greeted in their own language', async () => {
@@ -86,6 +89,18 @@ describe('recording', () => {
     expect(screen.getByTestId('speak-A')).toHaveAccessibleName(
       'Stop recording',
     );
+  });
+
+  test('the timer keeps counting when the clock is set back', async () => {
+    await openConversation();
+    installFakeTimers();
+    await tapSpeakButton('A');
+    await advanceSeconds(2);
+
+    jest.setSystemTime(Date.now() - 3_600_000);
+    await advanceSeconds(1);
+
+    expect(getHalf('A').getByText('0:03')).toBeOnTheScreen();
   });
 
   test('hold mode changes the hint', async () => {

@@ -1,6 +1,6 @@
 import {selectSideState} from '../../app/redux/selectors/conversation';
 import {
-  selectMyVoiceCapture,
+  selectCaptureStatus,
   selectMyVoiceProfile,
 } from '../../app/redux/selectors/voice';
 import {chooseVoice} from '../../app/redux/thunks/consent';
@@ -32,7 +32,7 @@ test('the sample stops at 20 s, and only its features are kept', async () => {
   const app = await launchStore();
   const result = app.dispatch(recordMyVoice());
   await advanceTime(19_999);
-  expect(app.select(selectMyVoiceCapture).status).toBe('recording');
+  expect(app.select(selectCaptureStatus)).toBe('recording');
 
   await advanceTime(1);
   expect(await result).toBe('saved');
@@ -84,7 +84,7 @@ test('Cancel during the upload discards the features', async () => {
   const respond = deferNextResult(app.api.extractVoiceFeatures);
   const result = app.dispatch(recordMyVoice());
   await advanceTime(20_000);
-  expect(app.select(selectMyVoiceCapture).status).toBe('uploading');
+  expect(app.select(selectCaptureStatus)).toBe('uploading');
   await app.dispatch(cancelMyVoiceRecording());
   await respond();
 
@@ -101,7 +101,7 @@ test.each(['notEnoughSpeech', 'network', 'server'] as const)(
 
     expect(await recordSample(app)).toBe(problem);
     expect(app.select(selectMyVoiceProfile)).toEqual(myVoice);
-    expect(app.select(selectMyVoiceCapture).status).toBe('idle');
+    expect(app.select(selectCaptureStatus)).toBe('idle');
     expect(app.recorder.files.size).toBe(0);
   },
 );

@@ -9,6 +9,4 @@ export interface VoiceProfile {
 }
 
 /** The progress of recording the My Voice sample. */
-export type MyVoiceCapture =
-  | {status: 'idle' | 'starting' | 'uploading'}
-  | {status: 'recording'; startedAt: number};
+export type CaptureStatus = 'idle' | 'starting' | 'recording' | 'uploading';

@@ -9,7 +9,7 @@ import {AppText} from '../AppText';
 export function RecordingTimer() {
   const {colors} = useTheme();
   const recording = useAppSelector(selectActiveRecording);
-  const elapsedSeconds = useElapsedSeconds(recording?.startedAt ?? null);
+  const elapsedSeconds = useElapsedSeconds(Boolean(recording?.startedAt));
   if (!recording) {
     return null;
   }

@@ -6,7 +6,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useTheme} from '../../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectIsOnline} from '../../redux/selectors/status';
-import {selectMyVoiceCapture} from '../../redux/selectors/voice';
+import {selectCaptureStatus} from '../../redux/selectors/voice';
 import {
   cancelMyVoiceRecording,
   recordMyVoice,
@@ -27,7 +27,7 @@ export function RecordingPage() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
-  const capture = useAppSelector(selectMyVoiceCapture);
+  const captureStatus = useAppSelector(selectCaptureStatus);
   const isOnline = useAppSelector(selectIsOnline);
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -64,7 +64,7 @@ export function RecordingPage() {
   }
 
   function renderFooter() {
-    switch (capture.status) {
+    switch (captureStatus) {
       case 'idle':
         return (
           <>
@@ -114,7 +114,7 @@ export function RecordingPage() {
         <View
           style={styles.ring}
           onLayout={event => setRingOffset(event.nativeEvent.layout.y)}>
-          <SampleRing capture={capture} />
+          <SampleRing captureStatus={captureStatus} />
         </View>
         <Card style={styles.passage}>
           <AppText variant="chip" color={colors.primary}>
@@ -129,7 +129,7 @@ export function RecordingPage() {
         </Card>
         <Footnote
           text={t(
-            capture.status === 'recording'
+            captureStatus === 'recording'
               ? 'myVoice.passageNote'
               : 'myVoice.privacy',
           )}

@@ -5,7 +5,7 @@ import {createTint} from '../../context/theme';
 import {useTheme} from '../../context/ThemeContext';
 import {useElapsedSeconds} from '../../hooks/useElapsedSeconds';
 import {MY_VOICE_SAMPLE_SECONDS} from '../../redux/thunks/myVoice';
-import type {MyVoiceCapture} from '../../types/voice';
+import type {CaptureStatus} from '../../types/voice';
 import {formatDuration} from '../../utils/duration';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
@@ -22,15 +22,13 @@ const METER_HEIGHT = 32;
 const MAX_FONT_SCALE = 1.3;
 
 /** Counts the seconds of the My Voice sample. */
-export function SampleRing({capture}: {capture: MyVoiceCapture}) {
+export function SampleRing({captureStatus}: {captureStatus: CaptureStatus}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const isRecording = capture.status === 'recording';
-  const elapsedSeconds = useElapsedSeconds(
-    isRecording ? capture.startedAt : null,
-  );
+  const isRecording = captureStatus === 'recording';
+  const elapsedSeconds = useElapsedSeconds(isRecording);
   const seconds =
-    capture.status === 'uploading'
+    captureStatus === 'uploading'
       ? MY_VOICE_SAMPLE_SECONDS
       : Math.min(elapsedSeconds, MY_VOICE_SAMPLE_SECONDS);
   const circle = {cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH};

@@ -4,7 +4,8 @@ import type {RootState} from '../store';
 
 export const selectMyVoiceProfile = (state: RootState) => state.voice.myVoice;
 
-export const selectMyVoiceCapture = (state: RootState) => state.voice.capture;
+export const selectCaptureStatus = (state: RootState) =>
+  state.voice.captureStatus;
 
 export const selectTemporaryProfiles = (state: RootState): VoiceProfile[] =>
   Object.values(state.voice.temporaryProfiles).filter(

@@ -1,14 +1,14 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {VoiceFeatures} from '../../types/api';
 import type {Side} from '../../types/conversation';
-import type {MyVoiceCapture, VoiceProfile} from '../../types/voice';
+import type {CaptureStatus, VoiceProfile} from '../../types/voice';
 import {sessionEnded} from './session';
 import {voiceChosen} from './sides';
 
 interface VoiceState {
   myVoice: VoiceProfile | null;
   temporaryProfiles: Record<Side, VoiceProfile | null>;
-  capture: MyVoiceCapture;
+  captureStatus: CaptureStatus;
   /** Identifies the capture in progress, so that a cancelled one saves nothing. */
   captureId: string | null;
 }
@@ -16,7 +16,7 @@ interface VoiceState {
 const initialState: VoiceState = {
   myVoice: null,
   temporaryProfiles: {A: null, B: null},
-  capture: {status: 'idle'},
+  captureStatus: 'idle',
   captureId: null,
 };
 
@@ -29,14 +29,16 @@ export const voiceSlice = createSlice({
     },
     captureProgressed(
       state,
-      {payload}: PayloadAction<{captureId: string; capture: MyVoiceCapture}>,
+      {
+        payload,
+      }: PayloadAction<{captureId: string; captureStatus: CaptureStatus}>,
     ) {
       state.captureId = payload.captureId;
-      state.capture = payload.capture;
+      state.captureStatus = payload.captureStatus;
     },
     captureEnded(state) {
       state.captureId = null;
-      state.capture = initialState.capture;
+      state.captureStatus = initialState.captureStatus;
     },
     /** Features for a profile that has been deleted in the meantime are discarded. */
     voiceFeaturesDerived(

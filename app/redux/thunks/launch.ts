@@ -35,7 +35,7 @@ const enterBackground = (): AppThunk => (dispatch, getState) => {
   dispatch(pauseConversation());
   // A replay can be playing in a session that was already paused.
   dispatch(stopPlayback());
-  if (getState().voice.capture.status !== 'uploading') {
+  if (getState().voice.captureStatus !== 'uploading') {
     dispatch(cancelMyVoiceRecording());
   }
 };

@@ -2,7 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
 import type {Recording} from '../../services/audio';
 import type {SaveResult} from '../../types/settings';
-import type {MyVoiceCapture, VoiceProfile} from '../../types/voice';
+import type {CaptureStatus, VoiceProfile} from '../../types/voice';
 import {selectInstallId} from '../selectors/entitlement';
 import {captureEnded, captureProgressed, myVoiceChanged} from '../slices/voice';
 import type {AppThunk, RootState} from '../store';
@@ -70,10 +70,10 @@ const saveProfile =
 const captureSample =
   (captureId: string): AppThunk<Promise<MyVoiceResult>> =>
   async (dispatch, getState, {device, timers}) => {
-    const setCapture = (capture: MyVoiceCapture) =>
-      dispatch(captureProgressed({captureId, capture}));
+    const setCaptureStatus = (captureStatus: CaptureStatus) =>
+      dispatch(captureProgressed({captureId, captureStatus}));
 
-    setCapture({status: 'starting'});
+    setCaptureStatus('starting');
     device.triggerHaptic('recordingStarted');
     const isLive = await dispatch(startRecorder(getState().settings.langA));
     if (isCancelled(getState(), captureId)) {
@@ -83,12 +83,12 @@ const captureSample =
       return 'recorderFailed';
     }
 
-    setCapture({status: 'recording', startedAt: Date.now()});
+    setCaptureStatus('recording');
     if (!(await timers.wait(SAMPLE_TIMER, MY_VOICE_SAMPLE_SECONDS * 1000))) {
       return 'cancelled';
     }
 
-    setCapture({status: 'uploading'});
+    setCaptureStatus('uploading');
     const recording = await dispatch(stopRecorder());
     device.triggerHaptic('recordingStopped');
     if (!recording) {
@@ -123,7 +123,7 @@ export const recordMyVoice =
 export const cancelMyVoiceRecording =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {timers}) => {
-    const {status} = getState().voice.capture;
+    const status = getState().voice.captureStatus;
     dispatch(captureEnded());
     timers.cancel(SAMPLE_TIMER);
     if (status === 'starting' || status === 'recording') {

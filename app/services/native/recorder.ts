@@ -1,11 +1,9 @@
 import {Platform} from 'react-native';
+import {getMonotonicTimeMs} from '../../utils/clock';
 import type {Recorder, Recording} from '../audio';
 import {createCacheDirectory} from './cacheDirectory';
 import {createDeferred, type Deferred} from './deferred';
 import type {Sound, SoundQueue} from './soundQueue';
-
-/** React Native provides this global, but not its type. */
-declare const performance: {now(): number};
 
 /** AAC at 22.05 kHz, mono. Numeric settings can arrive corrupted in an iOS release build. */
 const AUDIO_SETTINGS = {AudioQuality: 'low'} as const;
@@ -69,11 +67,11 @@ export function createRecorder(
       });
     // Metering events also report a position, but iOS suspends them during a scroll.
     // Unlike `Date.now`, this clock is monotonic.
-    const startedAt = performance.now();
+    const startedAt = getMonotonicTimeMs();
     onStarted();
 
     await stopRequest.promise;
-    const durationSeconds = (performance.now() - startedAt) / 1000;
+    const durationSeconds = (getMonotonicTimeMs() - startedAt) / 1000;
     if (await stopRecorder(sound)) {
       return {uri, durationSeconds};
     }
