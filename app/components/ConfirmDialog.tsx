@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
-import {RADII, TITLE_MAX_FONT_SCALE} from '../context/theme';
+import {RADII} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {Title} from './Title';
 
 interface DialogAction {
   label: string;
@@ -48,13 +49,7 @@ export function ConfirmDialog({
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <IconTile isRound icon={icon} color={accent} size={64} />
-            <AppText
-              isCentered
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
-              {title}
-            </AppText>
+            <Title isCentered>{title}</Title>
             {message && (
               <AppText isCentered color={colors.textSecondary}>
                 {message}

@@ -4,15 +4,11 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {
-  createTint,
-  MIN_TOUCH_SIZE,
-  TITLE_MAX_FONT_SCALE,
-} from '../context/theme';
+import {createTint, MIN_TOUCH_SIZE} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
-import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
+import {Title} from './Title';
 
 type HeaderProps = PropsWithChildren<{
   title: string | ReactElement;
@@ -53,13 +49,7 @@ export function Header({title, action, color, children}: HeaderProps) {
         </View>
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <AppText
-              isCentered
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
-              {title}
-            </AppText>
+            <Title isCentered>{title}</Title>
           ) : (
             title
           )}

@@ -10,12 +10,12 @@ import {useCallback, useRef} from 'react';
 import type {ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {PAGE_PADDING, RADII, TITLE_MAX_FONT_SCALE} from '../context/theme';
+import {PAGE_PADDING, RADII} from '../context/theme';
 import {useTheme} from '../context/ThemeContext';
 import {useRotatedSheetGestures} from '../hooks/useRotatedSheetGestures';
-import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
+import {Title} from './Title';
 
 interface SheetProps {
   title: string;
@@ -112,13 +112,7 @@ export function Sheet({
             {paddingBottom: bottomInset + 12},
           ]}>
           <Row>
-            <AppText
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-              style={styles.title}>
-              {title}
-            </AppText>
+            <Title style={styles.title}>{title}</Title>
             <IconButton
               icon="close"
               label={closeLabel}

@@ -7,6 +7,7 @@ import {useLanguageNames} from '../../hooks/useLanguageNames';
 import type {Side} from '../../types/conversation';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
+import {NativeLanguageName} from '../NativeLanguageName';
 import {Row} from '../Row';
 import {Touchable} from '../Touchable';
 
@@ -19,8 +20,7 @@ interface LanguageTileProps {
 export function LanguageTile({side, code, onPress}: LanguageTileProps) {
   const {t} = useTranslation();
   const {colors, sides, isDark} = useTheme();
-  const {language, languageName, optionName, nativeTitle} =
-    useLanguageNames(code);
+  const {languageName, optionName} = useLanguageNames(code);
   const limitations = useLanguageLimitations(code);
   const {accent, tile} = sides[side];
   const caption = t(`language.side${side}`);
@@ -58,14 +58,7 @@ export function LanguageTile({side, code, onPress}: LanguageTileProps) {
               {regionSuffix}
             </AppText>
           </AppText>
-          {nativeTitle && (
-            <AppText
-              variant="detail"
-              color={colors.textSecondary}
-              language={language}>
-              {nativeTitle}
-            </AppText>
-          )}
+          <NativeLanguageName code={code} />
           {limitations.map(({kind, icon}, index) => (
             <Row key={kind} gap={6} style={styles.note}>
               <Icon name={icon} color={noteColor} size={16} />

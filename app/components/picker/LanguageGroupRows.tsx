@@ -2,32 +2,24 @@ import {Fragment, memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
-import {useLanguageNames} from '../../hooks/useLanguageNames';
 import type {Side} from '../../types/conversation';
 import type {LanguageGroup} from '../../utils/languageSearch';
 import {AppText} from '../AppText';
 import {CardDivider} from '../Card';
+import {NativeLanguageName} from '../NativeLanguageName';
 import {Row} from '../Row';
 import {LanguageRow} from './LanguageRow';
 
 function GroupHeading({group}: {group: LanguageGroup}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {language, nativeTitle} = useLanguageNames(group.options[0].code);
   return (
     <Row style={styles.heading}>
       <View>
         <AppText variant="heading" style={styles.title}>
           {group.languageName}
         </AppText>
-        {nativeTitle && (
-          <AppText
-            variant="detail"
-            color={colors.textSecondary}
-            language={language}>
-            {nativeTitle}
-          </AppText>
-        )}
+        <NativeLanguageName code={group.options[0].code} />
       </View>
       <AppText variant="caption" color={colors.textSecondary}>
         {t('picker.regionCount', {total: group.options.length})}

@@ -10,6 +10,7 @@ import {getOtherSide, getSideLanguageCode} from '../../utils/sides';
 import {AppText} from '../AppText';
 import {Badge} from '../Badge';
 import {Icon} from '../Icon';
+import {NativeLanguageName} from '../NativeLanguageName';
 import {Row} from '../Row';
 import {Touchable} from '../Touchable';
 
@@ -31,7 +32,7 @@ export function LanguageRow({
   const {t} = useTranslation();
   const {colors, sides, isDark} = useTheme();
   const settings = useAppSelector(selectSettings);
-  const {language, optionName, nativeTitle} = useLanguageNames(code);
+  const {optionName} = useLanguageNames(code);
   const limitations = useLanguageLimitations(code);
 
   const otherSide = getOtherSide(side);
@@ -74,14 +75,7 @@ export function LanguageRow({
               style={styles.title}>
               {optionName}
             </AppText>
-            {nativeTitle && !isNested && (
-              <AppText
-                variant="detail"
-                color={colors.textSecondary}
-                language={language}>
-                {nativeTitle}
-              </AppText>
-            )}
+            {!isNested && <NativeLanguageName code={code} />}
           </View>
           {badges.length > 0 && (
             <Row gap={6} style={styles.badges}>

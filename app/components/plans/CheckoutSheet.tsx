@@ -5,17 +5,17 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import Animated, {SlideInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../../context/ServicesContext';
-import {PAGE_PADDING, RADII, TITLE_MAX_FONT_SCALE} from '../../context/theme';
+import {PAGE_PADDING, RADII} from '../../context/theme';
 import {useTheme} from '../../context/ThemeContext';
 import {getCheckoutOutcome} from '../../utils/checkout';
 import type {CheckoutOutcome} from '../../utils/checkout';
-import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
 import {Spinner} from '../Spinner';
+import {Title} from '../Title';
 
 interface CheckoutSheetProps {
   url: string;
@@ -69,13 +69,7 @@ export function CheckoutSheet({url, onFinished}: CheckoutSheetProps) {
             {backgroundColor: colors.base, borderColor: colors.divider},
           ]}>
           <Icon name="lock-outline" color={colors.success} />
-          <AppText
-            role="heading"
-            variant="title"
-            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-            style={styles.fill}>
-            {title}
-          </AppText>
+          <Title style={styles.fill}>{title}</Title>
           <IconButton
             icon="close"
             iconSize={24}
