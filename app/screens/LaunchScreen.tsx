@@ -6,7 +6,10 @@ import {useTheme} from '../context/ThemeContext';
 export function LaunchScreen() {
   const {colors} = useTheme();
   return (
-    <View aria-busy style={[styles.screen, {backgroundColor: colors.page}]}>
+    <View
+      testID="launch-screen"
+      aria-busy
+      style={[styles.screen, {backgroundColor: colors.page}]}>
       <Logo size={96} />
     </View>
   );

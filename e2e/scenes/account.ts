@@ -1,10 +1,15 @@
 import {LABELS} from '../support/labels';
 import type {Phone} from '../support/Phone';
 import {MY_VOICE} from '../support/sampleData';
-import {failRequests, leaveRequestsPending, waitForText} from './scene';
+import {
+  failRequests,
+  leaveRequestsPending,
+  overrideResponses,
+  waitForText,
+} from './scene';
 import type {Scene} from './scene';
 
-const {myVoice, plans, restore} = LABELS;
+const {crash, myVoice, plans, restore} = LABELS;
 
 async function openPlans(phone: Phone): Promise<void> {
   await phone.openScreen('plans');
@@ -47,6 +52,16 @@ export const ACCOUNT_SCENES: Scene[] = [
       await phone.plans.buy('tripPass');
       await waitForText(phone, restore.codeTitle);
       await phone.page.locator('iframe').waitFor({state: 'detached'});
+    },
+  },
+  {
+    name: 'crash',
+    // Formatting a price without a currency throws while Plans renders.
+    prepare: page =>
+      overrideResponses(page, '/v1/products', {products: [{id: 'tripPass'}]}),
+    async open(phone) {
+      await phone.openScreen('plans');
+      await waitForText(phone, crash.title);
     },
   },
   {name: 'my-voice', open: phone => phone.openScreen('myVoice')},

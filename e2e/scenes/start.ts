@@ -1,6 +1,6 @@
 import {LABELS} from '../support/labels';
 import type {Phone} from '../support/Phone';
-import {overrideResponses, waitForText} from './scene';
+import {leaveRequestsPending, overrideResponses, waitForText} from './scene';
 import type {Scene} from './scene';
 
 const {common, home, language, onboarding, picker} = LABELS;
@@ -26,6 +26,14 @@ async function openPicker(phone: Phone, query = ''): Promise<void> {
 }
 
 export const START_SCENES: Scene[] = [
+  {
+    name: 'launch',
+    state: {preview: {phoneLanguage: 'de-DE'}},
+    // The app waits for the file of the owner's locale.
+    prepare: page => leaveRequestsPending(page, '/de-*.js'),
+    open: phone =>
+      phone.page.getByTestId('launch-screen').filter({visible: true}).waitFor(),
+  },
   ...[1, 2, 3].map(step => ({
     name: `onboarding-${step}`,
     state: {settings: null},
