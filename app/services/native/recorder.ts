@@ -66,7 +66,6 @@ export function createRecorder(
         throw error;
       });
     // Metering events also report a position, but iOS suspends them during a scroll.
-    // Unlike `Date.now`, this clock is monotonic.
     const startedAt = getMonotonicTimeMs();
     onStarted();
 
